@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+  <color name="launch_background">#0f1e35</color>
+  <color name="primary">#2563eb</color>
+  <color name="accent">#1d4ed8</color>
+</resources>
