@@ -1,0 +1,71 @@
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { listFiles, readText } from './projectFiles';
+
+describe('react-native-tcp-socket', () => {
+  let socket;
+  let onData;
+
+  function emitNativeData(base64) {
+    DeviceEventEmitter.emit('data', { id: socket._id, data: base64 });
+  }
+
+  beforeEach(() => {
+    // The library reads its native module on import.
+    NativeModules.TcpSockets = { addListener: jest.fn(), removeListeners: jest.fn() };
+    const { Socket } = require('react-native-tcp-socket');
+    onData = jest.fn();
+    socket = new Socket().on('data', onData);
+  });
+
+  afterEach(() => {
+    DeviceEventEmitter.removeAllListeners();
+  });
+
+  test('passes received base64 through without decoding it', () => {
+    // Decoding and re-encoding would normalize the unused trailing bits, giving "YQ==".
+    const nonCanonicalBase64 = 'YR==';
+    socket.setEncoding('base64');
+
+    emitNativeData(nonCanonicalBase64);
+
+    expect(onData.mock.calls).toEqual([[nonCanonicalBase64]]);
+  });
+
+  test.each([
+    ['YQ==', 1],
+    ['YWI=', 2],
+    ['YWJj', 3],
+  ])('counts %s as %i in bytesRead', (base64, expectedByteCount) => {
+    socket.setEncoding('base64');
+
+    emitNativeData(base64);
+
+    expect(socket.bytesRead).toBe(expectedByteCount);
+  });
+
+  test('still decodes data for another encoding', () => {
+    socket.setEncoding('utf8');
+
+    emitNativeData('YWJj');
+
+    expect(onData.mock.calls).toEqual([['abc']]);
+  });
+});
+
+describe('react-native-compressor', () => {
+  const PACKAGE_DIRECTORY = 'node_modules/react-native-compressor';
+
+  test('never sets a location on the Android output video', () => {
+    const callerPaths = listFiles(`${PACKAGE_DIRECTORY}/android/src/main/java`).filter((filePath) =>
+      /(?<!fun )setLocation\(/.test(readText(filePath)),
+    );
+
+    expect(callerPaths).toEqual([]);
+  });
+
+  test('never copies source metadata to the iOS output video', () => {
+    expect(readText(`${PACKAGE_DIRECTORY}/ios/Video/VideoMain.swift`)).not.toContain(
+      'exporter.metadata',
+    );
+  });
+});
