@@ -1,0 +1,12 @@
+/** Counts composed code points, so "ệ" is one character however the keyboard encoded it. */
+export function countCharacters(text: string): number {
+  return Array.from(text.normalize('NFC')).length;
+}
+
+export function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= maxLength || countCharacters(text) <= maxLength;
+}
+
+export function isBlank(text: string): boolean {
+  return text.trim() === '';
+}
