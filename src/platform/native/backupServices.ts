@@ -1,0 +1,5 @@
+import type { BackupServices } from '../BackupServices';
+
+export function createNativeBackupServices(): BackupServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LabelServices } from '../LabelServices';
+
+export function createNativeLabelServices(): LabelServices {
+  return {};
+}

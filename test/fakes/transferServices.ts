@@ -1,0 +1,6 @@
+import type { TransferServices } from '../../src/platform/TransferServices';
+import type { FakeFileStore } from './FakeFileStore';
+
+export function createFakeTransferServices(_fileStore: FakeFileStore): TransferServices {
+  return {};
+}
