@@ -1,0 +1,3 @@
+export function VideoCaptureScreen(): null {
+  return null;
+}

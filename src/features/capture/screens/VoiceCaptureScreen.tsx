@@ -1,0 +1,3 @@
+export function VoiceCaptureScreen(): null {
+  return null;
+}

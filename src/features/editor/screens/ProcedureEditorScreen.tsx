@@ -1,0 +1,3 @@
+export function ProcedureEditorScreen(): null {
+  return null;
+}

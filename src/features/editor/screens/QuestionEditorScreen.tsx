@@ -1,0 +1,3 @@
+export function QuestionEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StepEditorScreen(): null {
+  return null;
+}

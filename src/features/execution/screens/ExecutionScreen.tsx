@@ -1,0 +1,3 @@
+export function ExecutionScreen(): null {
+  return null;
+}

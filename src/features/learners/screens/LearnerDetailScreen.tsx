@@ -1,0 +1,3 @@
+export function LearnerDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LearnerListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrintScreen(): null {
+  return null;
+}

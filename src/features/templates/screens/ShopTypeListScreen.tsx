@@ -1,0 +1,3 @@
+export function ShopTypeListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TemplatePreviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrainingSessionScreen(): null {
+  return null;
+}

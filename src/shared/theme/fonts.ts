@@ -1,0 +1,18 @@
+// Each weight has its own import path; the package root bundles all 18 fonts.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { loadAsync } from 'expo-font';
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    Inter_800ExtraBold,
+    Feather: require('@react-native-vector-icons/feather/fonts/Feather.ttf'),
+  });
+}
