@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { type ReactElement, Suspense, use } from 'react';
+import { App } from '../src/app/App';
+import { applyPhoneStyles } from './phoneStyles';
+import { prepareStorage } from './prepareStorage';
+import { parsePreviewOptions } from './previewOptions';
+import { BrowserFileStore } from './services/BrowserFileStore';
+import { createPreviewServices } from './services/createPreviewServices';
+
+const options = parsePreviewOptions(window.location.search);
+const fileStore = new BrowserFileStore(options.deviceName);
+const services = createPreviewServices(fileStore, options);
+const storagePromise = prepareStorage(services, fileStore, options);
+applyPhoneStyles(options.fontScale);
+
+function PreparedApp(): ReactElement {
+  use(storagePromise);
+  return <App services={services} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <PreparedApp />
+  </Suspense>
+));

@@ -1,0 +1,27 @@
+import { backupScenes } from './backup';
+import { editorScenes } from './editor';
+import { labelsScenes } from './labels';
+import { learnersScenes } from './learners';
+import { libraryScenes } from './library';
+import { mediaScenes } from './media';
+import { settingsScenes } from './settings';
+import { startupScenes } from './startup';
+import { templatesScenes } from './templates';
+import { trainingScenes } from './training';
+import { transferScenes } from './transfer';
+import { viewerScenes } from './viewer';
+
+export const SCENES = [
+  ...startupScenes,
+  ...libraryScenes,
+  ...templatesScenes,
+  ...editorScenes,
+  ...viewerScenes,
+  ...trainingScenes,
+  ...learnersScenes,
+  ...settingsScenes,
+  ...mediaScenes,
+  ...labelsScenes,
+  ...backupScenes,
+  ...transferScenes,
+];
