@@ -1,5 +1,5 @@
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import { App } from '../../src/app/App';
 import { openShop } from '../../src/data/loadShopStore';
 import { readRecords } from '../../src/data/Repository';
