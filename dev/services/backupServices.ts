@@ -1,10 +1,51 @@
 import type { BackupServices } from '../../src/platform/BackupServices';
+import { createPickedDocument, readExternalFile } from '../../test/fakes/FakeDocumentPicker';
 import type { PreviewOptions } from '../previewOptions';
 import type { BrowserFileStore } from './BrowserFileStore';
 
+function chooseFile(): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.addEventListener('change', () => resolve(input.files?.[0]));
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.click();
+  });
+}
+
+/** `?hash=stalled` never finishes a digest, which holds a backup or restore on its progress. */
 export function createPreviewBackupServices(
-  _fileStore: BrowserFileStore,
-  _options: PreviewOptions,
+  fileStore: BrowserFileStore,
+  options: PreviewOptions,
 ): BackupServices {
-  return {};
+  async function downloadFile(path: string): Promise<boolean> {
+    const link = document.createElement('a');
+    link.href = fileStore.getFileUri(path);
+    link.download = readExternalFile(fileStore, path).name;
+    link.click();
+    return true;
+  }
+
+  return {
+    documentPicker: {
+      async pickDocument() {
+        const file = await chooseFile();
+        if (!file) {
+          return null;
+        }
+        const bytes = new Uint8Array(await file.arrayBuffer());
+        return createPickedDocument(fileStore, { name: file.name, bytes });
+      },
+      saveDocument: downloadFile,
+    },
+    shareSheet: { shareFile: downloadFile },
+    sha256: {
+      async computeDigest(bytes) {
+        if (options.parameters.get('hash') === 'stalled') {
+          await new Promise(() => {});
+        }
+        return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as BufferSource));
+      },
+    },
+  };
 }
