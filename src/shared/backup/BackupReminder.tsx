@@ -14,7 +14,7 @@ import { useRootNavigation } from '../routes';
 import { createStyleHook, RADIUS, SPACING, usePalette } from '../theme';
 
 /** The Library's offer of a backup. Draws nothing while none is due. */
-export const BackupReminder = memo(function BackupReminder(): ReactElement | null {
+export const BackupReminder = memo(function BackupReminderLine(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { foreground } = usePalette().tones.accent;
