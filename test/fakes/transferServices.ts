@@ -1,6 +1,29 @@
+import { randomBytes } from 'node:crypto';
 import type { TransferServices } from '../../src/platform/TransferServices';
+import type { Wifi } from '../../src/platform/Wifi';
 import type { FakeFileStore } from './FakeFileStore';
+import { FakeNetwork } from './FakeNetwork';
+import { LOOPBACK_ADDRESS } from './loopbackSockets';
+import { nodeCipher } from './nodeCipher';
 
-export function createFakeTransferServices(_fileStore: FakeFileStore): TransferServices {
-  return {};
+class FakeWifi implements Wifi {
+  ipAddress: string | null = LOOPBACK_ADDRESS;
+
+  async getIpAddress(): Promise<string | null> {
+    return this.ipAddress;
+  }
+}
+
+interface FakeTransferServices extends TransferServices {
+  sockets: FakeNetwork;
+  wifi: FakeWifi;
+}
+
+export function createFakeTransferServices(_fileStore?: FakeFileStore): FakeTransferServices {
+  return {
+    sockets: new FakeNetwork(),
+    wifi: new FakeWifi(),
+    cipher: nodeCipher,
+    secureRandom: { generateBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) },
+  };
 }

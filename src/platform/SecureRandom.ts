@@ -1,0 +1,3 @@
+export interface SecureRandom {
+  generateBytes(byteCount: number): Uint8Array;
+}
