@@ -2,7 +2,7 @@ import type { MediaItem } from '../domain/records';
 import type { ShopState } from '../domain/shopState';
 import type { FileStore } from '../platform/FileStore';
 
-const FILE_EXTENSION_BY_KIND = { photo: 'jpg', video: 'mp4', audio: 'm4a' } as const;
+export { createMediaFileName } from '../domain/mediaFileName';
 
 export function getMediaDirectory(fileStore: FileStore): string {
   return `${fileStore.documentDirectory}/media`;
@@ -15,10 +15,6 @@ export function getTemporaryDirectory(fileStore: FileStore): string {
 
 export function getMediaPath(fileStore: FileStore, fileName: string): string {
   return `${getMediaDirectory(fileStore)}/${fileName}`;
-}
-
-export function createMediaFileName(kind: MediaItem['kind'], uniqueId: string): string {
-  return `${uniqueId}.${FILE_EXTENSION_BY_KIND[kind]}`;
 }
 
 export function listMediaItems(state: ShopState): MediaItem[] {

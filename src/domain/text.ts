@@ -10,3 +10,12 @@ export function isWithinLength(text: string, maxLength: number): boolean {
 export function isBlank(text: string): boolean {
   return text.trim() === '';
 }
+
+/** Appends `suffix`, first shortening `text` so that the result fits `maxLength`. */
+export function appendSuffix(text: string, suffix: string, maxLength: number): string {
+  const characters = Array.from(text.normalize('NFC')).slice(
+    0,
+    maxLength - countCharacters(suffix),
+  );
+  return `${characters.join('').trimEnd()}${suffix}`;
+}
