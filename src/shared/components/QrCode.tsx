@@ -1,0 +1,33 @@
+import { create as createQrCode } from 'qrcode';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import QrCodeSvg from 'react-native-qrcode-svg';
+import { usePalette } from '../theme';
+
+/** The blank margin that ISO/IEC 18004 requires on each side of a code. */
+export const QUIET_ZONE_MODULE_COUNT = 4;
+
+interface QrCodeProps {
+  value: string;
+  /** The side of the square that holds the code and its quiet zone. */
+  size: number;
+  /** The accessible name. */
+  label: string;
+}
+
+/** Black on white in both themes. Memoized, since encoding is slow without a JIT. */
+export const QrCode = memo(function QrCodeImage({ value, size, label }: QrCodeProps): ReactElement {
+  const { ink, paper } = usePalette();
+  const moduleSize = size / createQrCode(value).modules.size;
+  return (
+    <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
+      <QrCodeSvg
+        value={value}
+        size={size}
+        quietZone={QUIET_ZONE_MODULE_COUNT * moduleSize}
+        color={ink}
+        backgroundColor={paper}
+      />
+    </View>
+  );
+});
