@@ -1,1 +1,10 @@
-export interface LabelServices {}
+import type { ComponentType } from 'react';
+import type { IncomingLinks } from './IncomingLinks';
+import type { Printer } from './Printer';
+import type { ScannerViewProps } from './ScannerView';
+
+export interface LabelServices {
+  printer: Printer;
+  ScannerView: ComponentType<ScannerViewProps>;
+  incomingLinks: IncomingLinks;
+}

@@ -1,6 +1,22 @@
 import type { LabelServices } from '../../src/platform/LabelServices';
 import type { FakeFileStore } from './FakeFileStore';
+import { FakeIncomingLinks } from './FakeIncomingLinks';
+import { FakePrinter } from './FakePrinter';
+import { createFakeScannerView, FakeScanner } from './FakeScanner';
 
-export function createFakeLabelServices(_fileStore: FakeFileStore): LabelServices {
-  return {};
+interface FakeLabelServices extends LabelServices {
+  printer: FakePrinter;
+  incomingLinks: FakeIncomingLinks;
+  /** Controls `ScannerView`. */
+  scanner: FakeScanner;
+}
+
+export function createFakeLabelServices(_fileStore: FakeFileStore): FakeLabelServices {
+  const scanner = new FakeScanner();
+  return {
+    printer: new FakePrinter(),
+    incomingLinks: new FakeIncomingLinks(),
+    scanner,
+    ScannerView: createFakeScannerView(scanner),
+  };
 }
