@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isDraft, type ProcedureContent } from '../../../domain/procedureContent';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Pill } from '../../../shared/components/Pill';
+import { useProcedureContent } from '../../../shared/hooks/useShopState';
+import { getProcedureTitle } from '../../../shared/i18n/displayText';
+import { ProcedureCard } from '../../../shared/procedures/ProcedureCard';
+import { createStyleHook, SPACING } from '../../../shared/theme';
+import { type CardCommandOptions, useCardCommands } from '../viewmodels/useCardCommands';
+
+const LONG_PRESS_DELAY_MS = 300;
+
+interface CardProps extends CardCommandOptions {
+  isLifted: boolean;
+  onLift: () => void;
+}
+
+/** Subscribes to its own procedure, so that a save renders no other card. */
+export function LibraryCard({
+  procedureId,
+  ...cardProps
+}: CardProps & { procedureId: string }): ReactElement | null {
+  const content = useProcedureContent(procedureId);
+  return content ? <StoredCard content={content} {...cardProps} /> : null;
+}
+
+function StoredCard({
+  content,
+  isLifted,
+  onLift,
+  ...options
+}: CardProps & { content: ProcedureContent }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { procedure } = content;
+  const { canReorder, actions, showSheet } = options;
+  const commands = useCardCommands(procedure, options);
+  const labelPills = procedure.labels.map((label) => <Pill key={label} label={label} />);
+
+  return (
+    <ProcedureCard
+      content={content}
+      style={[styles.card, isLifted && styles.lifted]}
+      leadingPills={
+        isDraft(content) && <Pill tone="accent" icon="edit-3" label={t('common.draft.badge')} />
+      }
+      trailingPills={labelPills.length > 0 && labelPills}
+      action={
+        <IconButton
+          variant="plain"
+          icon="more-vertical"
+          label={t('common.more')}
+          accessibilityHint={getProcedureTitle(t, procedure)}
+          onPress={() => showSheet({ kind: 'cardMenu', procedureId: procedure.id })}
+        />
+      }
+      onPress={() => actions.openProcedure(procedure.id)}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onLongPress={canReorder ? onLift : undefined}
+      accessibilityActions={commands.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        commands.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+      }
+    />
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  card: { marginHorizontal: SPACING.lg, marginVertical: 5 },
+  lifted: {
+    borderColor: palette.primary,
+    boxShadow: `0 8px 24px ${palette.shadow}`,
+    transform: [{ scale: 1.02 }],
+  },
+}));

@@ -1,0 +1,112 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DragEndParams, RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import { BackupReminder } from '../../../shared/backup/BackupReminder';
+import { DragList } from '../../../shared/components/DragList';
+import { SPACING } from '../../../shared/theme';
+import { getDropPosition, getRowKey, isCardRow, type LibraryRow } from '../viewmodels/libraryRows';
+import type { LibraryActions } from '../viewmodels/useLibraryActions';
+import type { ShowSheet } from '../viewmodels/useLibraryViewModel';
+import { CategoryHeader, CategoryPlaceholder } from './CategoryRow';
+import { LibraryCard } from './LibraryCard';
+
+/** The rendered rows span this many screen heights. */
+const WINDOW_SIZE = 5;
+
+interface LibraryListProps {
+  /** Starts with a header. */
+  rows: LibraryRow[];
+  isSearching: boolean;
+  footer?: ReactElement;
+  actions: LibraryActions;
+  onToggleCategory: (categoryId: string | null) => void;
+  showSheet: ShowSheet;
+}
+
+export function LibraryList({
+  rows,
+  isSearching,
+  footer,
+  actions,
+  onToggleCategory,
+  showSheet,
+}: LibraryListProps): ReactElement {
+  const listRef = useRef<FlatList<LibraryRow>>(null);
+  const [isDragging, setIsDragging] = useState(false);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [isSearching]);
+
+  // The first header is not a row of the list, so that no card can be dropped above it.
+  const firstHeader = rows[0]!;
+  const draggableRows = useMemo(() => rows.slice(1), [rows]);
+
+  const renderRow = useCallback(
+    ({ item: row, isActive, drag }: Omit<RenderItemParams<LibraryRow>, 'getIndex'>) => {
+      if (isCardRow(row)) {
+        return (
+          <LibraryCard
+            procedureId={row}
+            canReorder={!isSearching}
+            isLifted={isActive}
+            onLift={drag}
+            actions={actions}
+            showSheet={showSheet}
+          />
+        );
+      }
+      const isEmptyUncategorized = row.category === null && row.procedureCount === 0;
+      if (isEmptyUncategorized && !isDragging) {
+        return null;
+      }
+      return row.kind === 'placeholder' ? (
+        <CategoryPlaceholder onPress={() => actions.createProcedure(row.category?.id)} />
+      ) : (
+        <CategoryHeader
+          row={row}
+          onToggle={isSearching ? undefined : onToggleCategory}
+          showSheet={showSheet}
+        />
+      );
+    },
+    [actions, isDragging, isSearching, onToggleCategory, showSheet],
+  );
+
+  function dropCard({ data, from, to }: DragEndParams<LibraryRow>): void {
+    setIsDragging(false);
+    const row = data[to];
+    if (from !== to && row && isCardRow(row)) {
+      actions.reorderProcedure(getDropPosition([firstHeader, ...data], row));
+    }
+  }
+
+  return (
+    <DragList
+      ref={listRef}
+      data={draggableRows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <>
+          {!isSearching && (
+            <View style={styles.reminder}>
+              <BackupReminder />
+            </View>
+          )}
+          {renderRow({ item: firstHeader, isActive: false, drag: () => {} })}
+        </>
+      }
+      ListFooterComponent={footer}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={styles.content}
+      onDragBegin={() => setIsDragging(true)}
+      onDragEnd={dropCard}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 6, paddingBottom: SPACING.md },
+  reminder: { marginHorizontal: SPACING.lg },
+});

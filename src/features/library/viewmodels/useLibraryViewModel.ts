@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Category } from '../../../domain/records';
+import { normalizeSearchText } from '../../../domain/search';
+import { useFocusedShopState } from '../../../shared/hooks/useShopState';
+import type { LibraryRow } from './libraryRows';
+import { type LibraryActions, useLibraryActions } from './useLibraryActions';
+import { useLibraryRows } from './useLibraryRows';
+
+export type LibrarySheet =
+  | { kind: 'addMenu' }
+  | { kind: 'newCategory'; procedureId?: string }
+  | { kind: 'cardMenu' | 'moveToCategory' | 'deleteProcedure'; procedureId: string }
+  | { kind: 'categoryMenu' | 'renameCategory' | 'deleteCategory'; category: Category };
+
+export type ShowSheet = (sheet: LibrarySheet) => void;
+
+interface LibraryViewModel {
+  subtitle: string;
+  hasProcedures: boolean;
+  hasCategories: boolean;
+  query: string;
+  setQuery: (query: string) => void;
+  isSearching: boolean;
+  rows: LibraryRow[];
+  toggleCategory: (categoryId: string | null) => void;
+  actions: LibraryActions;
+  sheet: LibrarySheet | null;
+  showSheet: ShowSheet;
+  closeSheet: () => void;
+}
+
+export function useLibraryViewModel(): LibraryViewModel {
+  const { t } = useTranslation();
+  const state = useFocusedShopState();
+  const procedureCount = state.contentByProcedureId.size;
+  const categoryCount = state.categories.length;
+  const [sheet, setSheet] = useState<LibrarySheet | null>(null);
+  const [query, setQuery] = useState('');
+  // An empty library has no search field to clear the query with.
+  if (procedureCount === 0 && query !== '') {
+    setQuery('');
+  }
+  const normalizedQuery = normalizeSearchText(query);
+  const { rows, toggleCategory, moveCard } = useLibraryRows(state, normalizedQuery);
+  const actions = useLibraryActions(moveCard);
+
+  function getSubtitle(): string {
+    if (procedureCount === 0) {
+      return t('library.tagline');
+    }
+    const procedures = t('common.procedureCount', { count: procedureCount });
+    return categoryCount === 0
+      ? procedures
+      : t('library.summary', { procedures, count: categoryCount });
+  }
+
+  return {
+    subtitle: getSubtitle(),
+    hasProcedures: procedureCount > 0,
+    hasCategories: categoryCount > 0,
+    query,
+    setQuery,
+    isSearching: normalizedQuery !== '',
+    rows,
+    toggleCategory,
+    actions,
+    sheet,
+    showSheet: setSheet,
+    closeSheet: () => setSheet(null),
+  };
+}
