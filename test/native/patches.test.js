@@ -69,3 +69,12 @@ describe('react-native-compressor', () => {
     );
   });
 });
+
+describe('react-native-share', () => {
+  test('reports the chosen Android target through an implicit broadcast', () => {
+    const receiverPath =
+      'node_modules/react-native-share/android/src/main/java/cl/json/social/TargetChosenReceiver.java';
+
+    expect(readText(receiverPath)).not.toContain('intent.setClass(');
+  });
+});
