@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getVisibleBody, getWarningText } from '../../domain/notes';
@@ -14,12 +14,14 @@ interface StepCardProps {
   step: Step;
   /** Outlines the step that a link or a note entry led to. */
   isTargeted?: boolean;
+  /** Lets a list measure the warning block, to scroll it into view. */
+  warningRef?: Ref<View>;
   /** The step's media. */
   children?: ReactNode;
 }
 
 /** A step in a scrolling list: title, warning block, text, then media. */
-export function StepCard({ step, isTargeted, children }: StepCardProps): ReactElement {
+export function StepCard({ step, isTargeted, warningRef, children }: StepCardProps): ReactElement {
   const { t } = useTranslation();
   const { primary } = usePalette();
   const body = getVisibleBody(step);
@@ -36,7 +38,11 @@ export function StepCard({ step, isTargeted, children }: StepCardProps): ReactEl
           {getStepTitle(t, step)}
         </Typography>
       </View>
-      {step.highlighted && <WarningBlock text={getWarningText(step)} />}
+      {step.highlighted && (
+        <View ref={warningRef} collapsable={false}>
+          <WarningBlock text={getWarningText(step)} />
+        </View>
+      )}
       {body ? <Typography isSecondary>{body}</Typography> : null}
       {children}
     </Panel>
