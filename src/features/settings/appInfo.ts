@@ -1,0 +1,4 @@
+import packageManifest from '../../../package.json';
+
+export const APP_NAME = 'Shopstep';
+export const APP_VERSION = packageManifest.version;
