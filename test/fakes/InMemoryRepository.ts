@@ -18,12 +18,12 @@ export class InMemoryRepository implements Repository {
   constructor(private readonly disk: FakeDisk = new FakeDisk()) {}
 
   async listRecords<C extends Collection>(collection: C): Promise<RecordByCollection[C][]> {
-    return [...this.tables[collection].values()].map((json) => JSON.parse(json));
+    return this.parseTable(collection);
   }
 
   async getHistory(field: HistoryOwnerField, id: string): Promise<History> {
-    const quizAttempts = await this.listRecords('quizAttempts');
-    const executionRuns = await this.listRecords('executionRuns');
+    const quizAttempts = this.parseTable('quizAttempts');
+    const executionRuns = this.parseTable('executionRuns');
     return {
       quizAttempts: quizAttempts.filter((attempt) => attempt[field] === id),
       executionRuns: executionRuns.filter((run) => run[field] === id),
@@ -38,7 +38,7 @@ export class InMemoryRepository implements Repository {
   }
 
   async listRunningRuns(): Promise<ExecutionRun[]> {
-    return (await this.listRecords('executionRuns')).filter((run) => run.state === 'running');
+    return this.parseTable('executionRuns').filter((run) => run.state === 'running');
   }
 
   async commit({ put, remove, replacesAll }: ChangeSet): Promise<void> {
@@ -53,5 +53,9 @@ export class InMemoryRepository implements Repository {
         table.set(getRecordKey(record), JSON.stringify(record)),
       );
     }
+  }
+
+  private parseTable<C extends Collection>(collection: C): RecordByCollection[C][] {
+    return [...this.tables[collection].values()].map((json) => JSON.parse(json));
   }
 }
