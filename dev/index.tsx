@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { type ReactElement, Suspense, use } from 'react';
 import { App } from '../src/app/App';
+import { BrowserDragProvider } from './BrowserDragProvider';
 import { applyPhoneStyles } from './phoneStyles';
 import { prepareStorage } from './prepareStorage';
 import { parsePreviewOptions } from './previewOptions';
@@ -15,7 +16,11 @@ applyPhoneStyles(options.fontScale);
 
 function PreparedApp(): ReactElement {
   use(storagePromise);
-  return <App services={services} />;
+  return (
+    <BrowserDragProvider>
+      <App services={services} />
+    </BrowserDragProvider>
+  );
 }
 
 registerRootComponent(() => (
