@@ -1,6 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BackupScreen } from '../../features/backup/screens/BackupScreen';
 import { RestoreScreen } from '../../features/backup/screens/RestoreScreen';
@@ -28,7 +33,9 @@ import { ViewerScreen } from '../../features/viewer/screens/ViewerScreen';
 import type { RootParamList } from '../../shared/routes';
 import { useIsDarkTheme, usePalette } from '../../shared/theme';
 import { useLanguageSetting } from '../useLanguageSetting';
+import { usePendingLink } from '../usePendingLink';
 import { TabNavigator } from './TabNavigator';
+import { useLinkNavigation } from './useLinkNavigation';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
@@ -38,6 +45,9 @@ const OVERLAY_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
 
 export function RootNavigator(): ReactElement {
   useLanguageSetting();
+  const containerRef = useNavigationContainerRef<RootParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useLinkNavigation(isReady ? containerRef : null, usePendingLink());
   const isDark = useIsDarkTheme();
   const { background } = usePalette();
   const animation = useReducedMotion() ? 'fade' : 'default';
@@ -47,7 +57,12 @@ export function RootNavigator(): ReactElement {
   }, [background, isDark]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={containerRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
