@@ -6,10 +6,12 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { SplashView } from './SplashView';
 import { StartupFailureScreen } from './StartupFailureScreen';
+import { usePendingLink } from './usePendingLink';
 import { useStartup } from './useStartup';
 
 export function StartupGate(): ReactElement {
   const { startup, restart } = useStartup();
+  const pendingLink = usePendingLink();
   if (startup.status === 'loading') {
     return <SplashView />;
   }
@@ -20,7 +22,7 @@ export function StartupGate(): ReactElement {
         <ToastProvider>
           <SheetProvider>
             {startup.status === 'ready' ? (
-              <RootNavigator />
+              <RootNavigator pendingLink={pendingLink} />
             ) : (
               <StartupFailureScreen failure={startup.failure} onRestart={restart} />
             )}

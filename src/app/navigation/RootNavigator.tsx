@@ -33,7 +33,7 @@ import { ViewerScreen } from '../../features/viewer/screens/ViewerScreen';
 import type { RootParamList } from '../../shared/routes';
 import { useIsDarkTheme, usePalette } from '../../shared/theme';
 import { useLanguageSetting } from '../useLanguageSetting';
-import { usePendingLink } from '../usePendingLink';
+import type { PendingLink } from '../usePendingLink';
 import { TabNavigator } from './TabNavigator';
 import { useLinkNavigation } from './useLinkNavigation';
 
@@ -43,11 +43,11 @@ const Stack = createNativeStackNavigator<RootParamList>();
 const PAGER_OPTIONS = { gestureEnabled: false };
 const OVERLAY_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ pendingLink }: { pendingLink: PendingLink | null }): ReactElement {
   useLanguageSetting();
   const containerRef = useNavigationContainerRef<RootParamList>();
   const [isReady, setIsReady] = useState(false);
-  useLinkNavigation(isReady ? containerRef : null, usePendingLink());
+  useLinkNavigation(isReady ? containerRef : null, pendingLink);
   const isDark = useIsDarkTheme();
   const { background } = usePalette();
   const animation = useReducedMotion() ? 'fade' : 'default';
