@@ -45,7 +45,7 @@ export function MoveToCategorySheet({
             onPress={() => {
               onClose();
               if (!isCurrent) {
-                actions.moveToCategory(procedure.id, category);
+                actions.moveProcedure({ procedureId: procedure.id, categoryId, index: Infinity });
               }
             }}
           />

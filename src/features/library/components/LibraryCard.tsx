@@ -5,6 +5,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { Pill } from '../../../shared/components/Pill';
 import { useProcedureContent } from '../../../shared/hooks/useShopState';
 import { getProcedureTitle } from '../../../shared/i18n/displayText';
+import { LabelPills } from '../../../shared/procedures/LabelPills';
 import { ProcedureCard } from '../../../shared/procedures/ProcedureCard';
 import { createStyleHook, SPACING } from '../../../shared/theme';
 import { type CardCommandOptions, useCardCommands } from '../viewmodels/useCardCommands';
@@ -36,7 +37,6 @@ function StoredCard({
   const { procedure } = content;
   const { canReorder, actions, showSheet } = options;
   const commands = useCardCommands(procedure, options);
-  const labelPills = procedure.labels.map((label) => <Pill key={label} label={label} />);
 
   return (
     <ProcedureCard
@@ -45,7 +45,7 @@ function StoredCard({
       leadingPills={
         isDraft(content) && <Pill tone="accent" icon="edit-3" label={t('common.draft.badge')} />
       }
-      trailingPills={labelPills.length > 0 && labelPills}
+      trailingPills={procedure.labels.length > 0 && <LabelPills labels={procedure.labels} />}
       action={
         <IconButton
           variant="plain"

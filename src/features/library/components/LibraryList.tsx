@@ -77,7 +77,7 @@ export function LibraryList({
     setIsDragging(false);
     const row = data[to];
     if (from !== to && row && isCardRow(row)) {
-      actions.reorderProcedure(getDropPosition([firstHeader, ...data], row));
+      actions.moveProcedure(getDropPosition([firstHeader, ...data], row));
     }
   }
 

@@ -31,7 +31,7 @@ export function useCardCommands(
 
   function moveBy(offset: number): void {
     const position = getProcedurePosition(store.getState(), procedure);
-    actions.reorderProcedure({ ...position, index: position.index + offset });
+    actions.moveProcedure({ ...position, index: position.index + offset });
   }
 
   const commands: (MenuItem | false)[] = [

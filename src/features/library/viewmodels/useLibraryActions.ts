@@ -9,7 +9,7 @@ import {
 } from '../../../domain/categories';
 import { combineChangeSets } from '../../../domain/changeSet';
 import { moveProcedure, type ProcedurePosition } from '../../../domain/procedurePosition';
-import type { Category } from '../../../domain/records';
+import { findCategory, getContent } from '../../../domain/shopState';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { useServices, useShopStore } from '../../../shared/contexts';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
@@ -20,8 +20,7 @@ export interface LibraryActions {
   openProcedure: (procedureId: string) => void;
   editProcedure: (procedureId: string) => void;
   deleteProcedure: (procedureId: string) => void;
-  reorderProcedure: (position: ProcedurePosition) => void;
-  moveToCategory: (procedureId: string, category: Category | null) => void;
+  moveProcedure: (position: ProcedurePosition) => void;
   openTemplates: () => void;
   openShare: () => void;
   /** Moves `procedureId`, if given, into the new category. Rejects if the commit fails. */
@@ -54,15 +53,18 @@ export function useLibraryActions(
       openProcedure: (procedureId) => navigation.navigate('Viewer', { procedureId }),
       editProcedure: (procedureId) => navigation.navigate('ProcedureEditor', { procedureId }),
       deleteProcedure: (procedureId) => reportSave(store.deleteProcedure(procedureId)),
-      reorderProcedure: async (position) => {
-        if (await moveCard(position)) {
+      moveProcedure: async (position) => {
+        const state = store.getState();
+        const { categoryId } = getContent(state, position.procedureId).procedure;
+        if (!(await moveCard(position))) {
+          return;
+        }
+        if (position.categoryId === categoryId) {
           const number = position.index + 1;
           AccessibilityInfo.announceForAccessibility(t('library.movedToPosition', { number }));
-        }
-      },
-      moveToCategory: async (procedureId, category) => {
-        if (await moveCard({ procedureId, categoryId: category?.id ?? null, index: Infinity })) {
-          showToast(t('library.movedTo', { name: category?.name ?? t('common.uncategorized') }));
+        } else {
+          const name = findCategory(state, position.categoryId)?.name ?? t('common.uncategorized');
+          showToast(t('library.movedTo', { name }));
         }
       },
       openTemplates: () => navigation.navigate('ShopTypeList'),
