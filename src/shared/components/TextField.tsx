@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { countCharacters } from '../../domain/text';
 import { createStyleHook, INPUT_HEIGHT, RADIUS, SPACING, TEXT_STYLES } from '../theme';
 import { FieldError } from './FieldError';
@@ -21,6 +21,8 @@ export interface TextFieldProps extends Omit<
   allowsLineBreaks?: boolean;
   isLabelHidden?: boolean;
   errorMessage?: string;
+  /** Return moves the focus there, and the keyboard stays open. */
+  nextInputRef?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -29,6 +31,7 @@ export function TextField({
   allowsLineBreaks,
   isLabelHidden,
   errorMessage,
+  nextInputRef,
   onChangeText,
   onFocus,
   onBlur,
@@ -40,6 +43,7 @@ export function TextField({
   const characterCount = countCharacters(inputProps.value);
   const excessCount = characterCount - maxCharacterCount;
   const error = excessCount > 0 ? t('common.field.tooLong', { count: excessCount }) : errorMessage;
+  const isCounterShown = characterCount >= maxCharacterCount * COUNTER_THRESHOLD;
 
   return (
     <View style={styles.field}>
@@ -67,13 +71,18 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...(nextInputRef && {
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => nextInputRef.current?.focus(),
+          })}
           {...inputProps}
         />
       </View>
-      {(error !== undefined || characterCount >= maxCharacterCount * COUNTER_THRESHOLD) && (
+      {(error !== undefined || isCounterShown) && (
         <View style={styles.footer}>
           <View style={styles.error}>{error !== undefined && <FieldError message={error} />}</View>
-          {characterCount >= maxCharacterCount * COUNTER_THRESHOLD && (
+          {isCounterShown && (
             <Typography variant="caption" isSecondary>
               {`${characterCount}/${maxCharacterCount}`}
             </Typography>

@@ -1,0 +1,116 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { listLabelSuggestions } from '../../../domain/labelSuggestions';
+import { MAX_LABEL_COUNT, MAX_TEXT_LENGTH } from '../../../domain/limits';
+import { Chip } from '../../../shared/components/Chip';
+import { NameForm } from '../../../shared/components/NameForm';
+import { BottomSheet } from '../../../shared/components/sheets/BottomSheet';
+import { Typography } from '../../../shared/components/Typography';
+import { useShopStore } from '../../../shared/contexts';
+import { SPACING } from '../../../shared/theme';
+
+interface LabelChipsProps {
+  labels: string[];
+  onChange: (labels: string[]) => Promise<unknown>;
+}
+
+/** The chips of a wrapping row: one per label, then the one that adds a label. */
+export function LabelChips({ labels, onChange }: LabelChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      {labels.map((label) => (
+        <Chip
+          key={label}
+          label={label}
+          trailingIcon="x"
+          aria-label={t('editor.label.remove', { label })}
+          onPress={() => onChange(labels.filter((otherLabel) => otherLabel !== label))}
+        />
+      ))}
+      {labels.length < MAX_LABEL_COUNT ? (
+        <Chip
+          icon="plus"
+          label={t('editor.label.name')}
+          aria-label={t('editor.label.add')}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsSheetOpen(true);
+          }}
+        />
+      ) : (
+        <Typography variant="caption" isSecondary>
+          {t('editor.label.limit', { maxCount: MAX_LABEL_COUNT })}
+        </Typography>
+      )}
+      {isSheetOpen && (
+        <LabelSheet
+          labels={labels}
+          onAdd={(label) => onChange([...labels, label])}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface LabelSheetProps {
+  labels: readonly string[];
+  onAdd: (label: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+function LabelSheet({ labels, onAdd, onClose }: LabelSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const store = useShopStore();
+  const [suggestions] = useState(() => listLabelSuggestions(store.getState(), labels));
+
+  return (
+    <BottomSheet title={t('editor.label.add')} onClose={onClose}>
+      {suggestions.length > 0 && (
+        <>
+          <Typography variant="caption" isSecondary>
+            {t('editor.label.suggestions')}
+          </Typography>
+          <View style={styles.suggestions}>
+            {suggestions.map((label) => (
+              <Chip
+                key={label}
+                isAccented
+                icon="plus"
+                label={label}
+                onPress={() => {
+                  onClose();
+                  void onAdd(label);
+                }}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      <NameForm
+        fieldLabel={t('editor.label.name')}
+        placeholder={t('editor.label.placeholder')}
+        existingNames={labels}
+        maxLength={MAX_TEXT_LENGTH.label}
+        autoCapitalize="none"
+        submitLabel={t('common.add')}
+        onSubmit={onAdd}
+        onClose={onClose}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginTop: 2,
+    marginBottom: SPACING.sm,
+  },
+});

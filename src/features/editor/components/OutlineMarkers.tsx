@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Pill, PillRow } from '../../../shared/components/Pill';
+import { NoteMarkerPill } from '../../../shared/procedures/NotePills';
+import type { OutlineEntry } from '../services/listOutlineItems';
+
+const MEDIA_MARKERS = [
+  { countField: 'photoCount', icon: 'image' },
+  { countField: 'videoCount', icon: 'video' },
+  { countField: 'audioCount', icon: 'mic' },
+] as const;
+
+/** The pills of a row: its note, its media by kind, or that its question is incomplete. */
+export function OutlineMarkers({ entry }: { entry: OutlineEntry }): ReactElement | null {
+  const { t } = useTranslation();
+  const mediaMarkers = MEDIA_MARKERS.filter(({ countField }) => entry[countField]);
+  if (!entry.isHighlighted && !entry.isIncomplete && mediaMarkers.length === 0) {
+    return null;
+  }
+
+  return (
+    <View style={styles.markers}>
+      <PillRow>
+        {entry.isHighlighted && <NoteMarkerPill />}
+        {mediaMarkers.map(({ countField, icon }) => (
+          <Pill
+            key={countField}
+            icon={icon}
+            label={String(entry[countField])}
+            accessibleName={t(`editor.outline.${countField}`, { count: entry[countField] ?? 0 })}
+          />
+        ))}
+        {entry.isIncomplete && (
+          <Pill tone="danger" icon="alert-circle" label={t('editor.outline.incomplete')} />
+        )}
+      </PillRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ markers: { maxWidth: '100%' } });
