@@ -12,6 +12,7 @@ const PHONE_FRAME_CSS = `
   body { max-width: 430px; margin: 0 auto; transform: translateZ(0); }
   @media (prefers-color-scheme: dark) { html { background: #05080f; } }
   @media (min-width: 431px) { body { box-shadow: 0 0 48px rgba(15, 23, 42, 0.25); } }
+  [data-testid='step-page'] { touch-action: pan-y; }
   * { scrollbar-width: none; }
 `;
 

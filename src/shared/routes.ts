@@ -27,7 +27,6 @@ export type RootParamList = {
   TemplateList: { shopType: ShopType };
   TemplatePreview: { templateKey: string };
   TrainingSession: { procedureId: string };
-  /** Asks the questions that the procedure had when `learnerId` started training. */
   Quiz: { procedureId: string; learnerId: string };
   Execution: { procedureId: string };
   LearnerList: undefined;

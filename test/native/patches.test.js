@@ -63,6 +63,12 @@ describe('react-native-compressor', () => {
     expect(callerPaths).toEqual([]);
   });
 
+  test('links no MP3 library on Android', () => {
+    expect(readText(`${PACKAGE_DIRECTORY}/android/build.gradle`)).not.toMatch(
+      /TAndroidLame|jlayer/,
+    );
+  });
+
   test('never copies source metadata to the iOS output video', () => {
     expect(readText(`${PACKAGE_DIRECTORY}/ios/Video/VideoMain.swift`)).not.toContain(
       'exporter.metadata',
