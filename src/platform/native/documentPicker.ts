@@ -33,20 +33,19 @@ async function removeLocalCopyDirectories(): Promise<void> {
 }
 
 async function copyDocument(uri: string, targetPath: string): Promise<void> {
-  try {
-    const [result] = await keepLocalCopy({
-      files: [{ uri, fileName: LOCAL_COPY_FILE_NAME }],
-      destination: 'cachesDirectory',
-    });
-    if (result.status === 'error') {
-      throw new Error(`keepLocalCopy failed: ${result.copyError}`);
-    }
-    const localPath = convertUriToPath(result.localUri);
-    await nativeFileStore.move(localPath, targetPath);
-    await nativeFileStore.remove(localPath.slice(0, localPath.lastIndexOf('/')));
-  } catch (error) {
+  const [result] = await keepLocalCopy({
+    files: [{ uri, fileName: LOCAL_COPY_FILE_NAME }],
+    destination: 'cachesDirectory',
+  });
+  if (result.status === 'error') {
     await removeLocalCopyDirectories();
-    throw error;
+    throw new Error(`keepLocalCopy failed: ${result.copyError}`);
+  }
+  const localPath = convertUriToPath(result.localUri);
+  try {
+    await nativeFileStore.move(localPath, targetPath);
+  } finally {
+    await nativeFileStore.remove(localPath.slice(0, localPath.lastIndexOf('/')));
   }
 }
 

@@ -1,3 +1,59 @@
-export function RestoreScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BarHeader } from '../../../shared/components/BarHeader';
+import { Notice } from '../../../shared/components/Notice';
+import { ImportReviewView } from '../../../shared/importing/ImportReviewView';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { RestoreChoiceView } from '../components/RestoreChoiceView';
+import { RestorePhaseView } from '../components/RestorePhaseView';
+import { useRestoreViewModel } from '../viewmodels/useRestoreViewModel';
+
+export function RestoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const viewModel = useRestoreViewModel();
+  const { flow, mergePreview } = viewModel;
+  const { phase } = flow.state;
+  const header = <BarHeader title={t('backup.restore.title')} />;
+
+  return (
+    <>
+      {mergePreview ? (
+        <ImportReviewView
+          preview={mergePreview}
+          header={
+            <BarHeader
+              title={t('backup.restore.merge.action')}
+              onDismiss={viewModel.closeMergeReview}
+            />
+          }
+          introduction={<Notice message={t('backup.restore.merge.introduction')} />}
+          submitLabel={t('backup.restore.merge.action')}
+          onSubmit={viewModel.submitMerge}
+        />
+      ) : (
+        <RestorePhaseView
+          header={header}
+          flow={flow}
+          failureAssurance={t('backup.restore.nothingChanged')}
+          onDone={viewModel.openLibrary}
+          renderChoice={(backup) => (
+            <RestoreChoiceView
+              header={header}
+              backup={backup}
+              phoneTotals={viewModel.phoneTotals}
+              onMerge={() => viewModel.startMerge(backup)}
+              onReplaceAll={viewModel.replaceAll}
+            />
+          )}
+        />
+      )}
+      {(phase === 'checking' || phase === 'restoring' || mergePreview !== null) && (
+        <LeaveGuard
+          title={t('backup.restore.leaveTitle')}
+          message={t('backup.restore.nothingChanged')}
+          isLocked={phase === 'restoring'}
+        />
+      )}
+    </>
+  );
 }
