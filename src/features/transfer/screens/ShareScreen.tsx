@@ -1,3 +1,79 @@
-export function ShareScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BarHeader } from '../../../shared/components/BarHeader';
+import { ActivityView } from '../components/ActivityView';
+import { PairCodeView } from '../components/PairCodeView';
+import { ShareFormView } from '../components/ShareFormView';
+import { ShareOutcomeView } from '../components/ShareOutcomeView';
+import { StopTransferSheet } from '../components/StopTransferSheet';
+import { useShareViewModel } from '../viewmodels/useShareViewModel';
+
+export function ShareScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, state, stopConfirmation, startSharing, returnToForm, closeScreen } =
+    useShareViewModel();
+  const subtitle = form.selection.procedureIds.size > 0 ? form.selectionSummary : undefined;
+  const header = (
+    <BarHeader
+      title={t('common.share')}
+      subtitle={subtitle ?? t('transfer.form.subtitle')}
+      dismissKind="close"
+    />
+  );
+
+  function renderPhase(): ReactElement {
+    switch (state?.phase) {
+      case undefined:
+        return (
+          <ShareFormView
+            header={header}
+            form={form}
+            onSubmit={startSharing}
+            onClose={closeScreen}
+          />
+        );
+      case 'preparing':
+      case 'pairing':
+        return <PairCodeView header={header} state={state} onCancel={returnToForm} />;
+      case 'reviewing':
+        return (
+          <ActivityView
+            header={header}
+            icon="smartphone"
+            title={t('transfer.share.connected', { name: state.peerName })}
+            message={t('transfer.share.connectedMessage')}
+            onCancel={stopConfirmation.requestStop}
+          />
+        );
+      case 'transferring':
+        return (
+          <ActivityView
+            header={header}
+            icon="upload"
+            title={t('transfer.share.sending', { name: state.peerName })}
+            message={t('transfer.progress.keepOpen')}
+            progress={state.progress}
+            onCancel={stopConfirmation.requestStop}
+          />
+        );
+      case 'done':
+      case 'failed':
+        return (
+          <ShareOutcomeView
+            header={header}
+            state={state}
+            onShareAgain={startSharing}
+            onChangeSelection={returnToForm}
+            onClose={closeScreen}
+          />
+        );
+    }
+  }
+
+  return (
+    <>
+      {renderPhase()}
+      <StopTransferSheet {...stopConfirmation} />
+    </>
+  );
 }

@@ -77,7 +77,7 @@ export class Connection {
     }
     if (this.receivedBytes.byteCount + bytes.length > MAX_BUFFERED_BYTES) {
       const message = `unread data exceeds MAX_BUFFERED_BYTES (${MAX_BUFFERED_BYTES})`;
-      this.fail(new TransferError('invalidData', message));
+      this.stopReading(new TransferError('invalidData', message));
       return;
     }
     this.receivedBytes.push(bytes);
@@ -88,13 +88,8 @@ export class Connection {
     clearTimeout(this.idleTimer);
     this.idleTimer = setTimeout(() => {
       const message = `no data within idleTimeoutMs (${this.idleTimeoutMs})`;
-      this.fail(new TransferError('timedOut', message));
+      this.stopReading(new TransferError('timedOut', message));
     }, this.idleTimeoutMs);
-  }
-
-  private fail(error: TransferError): void {
-    this.stopReading(error);
-    this.close();
   }
 
   private stopReading(error: TransferError): void {

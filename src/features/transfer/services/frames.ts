@@ -41,7 +41,7 @@ const committedSchema = z.object({
 export const receiverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('accept'), mediaIds: z.array(z.string()) }),
   z.object({ type: z.literal('ack'), receivedByteCount: countSchema }),
-  z.object({ type: z.literal('refused'), reason: z.literal('insufficientSpace') }),
+  z.object({ type: z.literal('refused'), reason: z.enum(['insufficientSpace', 'reviewTimedOut']) }),
   committedSchema,
 ]);
 

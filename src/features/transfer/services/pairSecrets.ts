@@ -4,7 +4,9 @@ import type { SecureRandom } from '../../../platform/SecureRandom';
 
 const CODE_DIGIT_COUNT = 6;
 
-export function generatePairSecrets(secureRandom: SecureRandom): Pick<PairCode, 'code' | 'encryptionKey'> {
+export function generatePairSecrets(
+  secureRandom: SecureRandom,
+): Pick<PairCode, 'code' | 'encryptionKey'> {
   const codeBytes = secureRandom.generateBytes(4);
   const codeNumber = new DataView(codeBytes.buffer, codeBytes.byteOffset).getUint32(0);
   return {

@@ -10,7 +10,6 @@ import type { ImportChoices } from '../../../domain/import/importChoices';
 import { type ImportPreview, previewImport } from '../../../domain/import/importPreview';
 import type { ImportSummary } from '../../../domain/import/planImport';
 import type { PairCode } from '../../../domain/pairCode';
-import type { ByteProgress } from '../../../shared/importing/ByteProgressPanel';
 import { Connection } from './Connection';
 import { connectToSender } from './connectToSender';
 import { EncryptedStream } from './EncryptedStream';
@@ -21,12 +20,13 @@ import { MediaReceiver } from './MediaReceiver';
 import { importPairKey } from './pairSecrets';
 import { IDLE_TIMEOUT_MS, REVIEW_TIMEOUT_MS } from './protocolLimits';
 import { runOnAbort } from './runOnAbort';
-import { getTransferFailure, rethrowAs, TransferError } from './TransferError';
+import { rethrowAs, TransferError } from './TransferError';
 import {
   createFailedState,
   createProgressReporter,
   type FailedState,
   type TransferContext,
+  type TransferProgress,
 } from './transferTask';
 
 export type ReceiveState =
@@ -37,7 +37,7 @@ export type ReceiveState =
       preview: ImportPreview;
       submitChoices: (choices: ImportChoices) => void;
     }
-  | { phase: 'transferring'; progress: ByteProgress }
+  | { phase: 'transferring'; progress: TransferProgress }
   /** Everything has arrived, and the transfer can no longer be cancelled. */
   | { phase: 'saving' }
   | { phase: 'done'; summary: ImportSummary }
@@ -100,10 +100,12 @@ async function importOffer(
 ): Promise<ImportSummary> {
   const requiredItemById = indexById(await listRequiredMediaItems(store, records, choices));
   const mediaFiles = offeredFiles.filter(({ id }) => requiredItemById.has(id));
-  const totalByteCount = sumBy(mediaFiles, (file) => file.bytes);
-  await validateFreeSpace(store.fileStore, totalByteCount);
+  await validateFreeSpace(
+    store.fileStore,
+    sumBy(mediaFiles, (file) => file.bytes),
+  );
 
-  const reportProgress = createProgressReporter(totalByteCount, (progress) =>
+  const reportProgress = createProgressReporter(mediaFiles, (progress) =>
     onStateChange({ phase: 'transferring', progress }),
   );
   reportProgress(0);
@@ -147,10 +149,11 @@ export async function runReceive(
     stream.endWithFrame(createCommittedFrame(summary));
     return { phase: 'done', summary };
   } catch (error) {
-    if (getTransferFailure(error) === 'insufficientSpace') {
-      stream?.endWithFrame({ type: 'refused', reason: 'insufficientSpace' });
+    const state = createFailedState(error, signal);
+    if (state.failure === 'insufficientSpace' || state.failure === 'reviewTimedOut') {
+      stream?.endWithFrame({ type: 'refused', reason: state.failure });
     }
     stream?.close();
-    return createFailedState(error, signal);
+    return state;
   }
 }

@@ -1,8 +1,6 @@
-import { sumBy } from '../../../domain/collections';
 import { type PairCode, TRANSFER_VERSION } from '../../../domain/pairCode';
 import type { MediaItem } from '../../../domain/records';
 import type { ShareSelection } from '../../../domain/shareSelection';
-import type { ByteProgress } from '../../../shared/importing/ByteProgressPanel';
 import type { EncryptedStream } from './EncryptedStream';
 import type { CommittedFrame } from './frames';
 import { getWifiAddress } from './getWifiAddress';
@@ -18,13 +16,14 @@ import {
   createProgressReporter,
   type FailedState,
   type TransferContext,
+  type TransferProgress,
 } from './transferTask';
 
 export type ShareState =
   | { phase: 'preparing' }
   | { phase: 'pairing'; pairCode: PairCode; expiresAtMs: number }
   | { phase: 'reviewing'; peerName: string }
-  | { phase: 'transferring'; peerName: string; progress: ByteProgress }
+  | { phase: 'transferring'; peerName: string; progress: TransferProgress }
   | { phase: 'done'; peerName: string; committed: CommittedFrame }
   | FailedState;
 
@@ -57,7 +56,8 @@ async function pairWithReceiver(context: ShareContext, ip: string): Promise<Pair
 async function presentOffer(stream: EncryptedStream, offer: OutgoingOffer): Promise<MediaItem[]> {
   await stream.write(offer.encodedManifest);
   await stream.flush();
-  stream.connection.setIdleTimeout(REVIEW_TIMEOUT_MS);
+  // The receiver's time starts later, once the manifest has arrived.
+  stream.connection.setIdleTimeout(REVIEW_TIMEOUT_MS + IDLE_TIMEOUT_MS);
   const frame = await readReceiverFrame(stream).catch(rethrowAs({ timedOut: 'reviewTimedOut' }));
   stream.connection.setIdleTimeout(IDLE_TIMEOUT_MS);
   if (frame.type !== 'accept') {
@@ -80,9 +80,8 @@ async function sendOffer(
   onStateChange({ phase: 'reviewing', peerName });
   const mediaItems = await presentOffer(stream, offer);
 
-  const reportProgress = createProgressReporter(
-    sumBy(mediaItems, (item) => item.bytes),
-    (progress) => onStateChange({ phase: 'transferring', peerName, progress }),
+  const reportProgress = createProgressReporter(mediaItems, (progress) =>
+    onStateChange({ phase: 'transferring', peerName, progress }),
   );
   reportProgress(0);
   const mediaSender = new MediaSender(stream, store.fileStore, reportProgress);

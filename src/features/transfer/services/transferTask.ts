@@ -1,6 +1,6 @@
 import type { ShopStore } from '../../../data/ShopStore';
 import type { TransferServices } from '../../../platform/TransferServices';
-import type { ByteProgress } from '../../../shared/importing/ByteProgressPanel';
+import type { MediaFile } from './frames';
 import { getTransferFailure, type TransferFailure } from './TransferError';
 
 const MIN_PROGRESS_INTERVAL_MS = 100;
@@ -15,6 +15,13 @@ export interface TransferContext<State> {
   onStateChange: (state: State) => void;
 }
 
+export interface TransferProgress {
+  completedByteCount: number;
+  totalByteCount: number;
+  completedFileCount: number;
+  totalFileCount: number;
+}
+
 export interface FailedState {
   phase: 'failed';
   failure: TransferFailure;
@@ -24,18 +31,29 @@ export function createFailedState(error: unknown, signal: AbortSignal): FailedSt
   return { phase: 'failed', failure: signal.aborted ? 'cancelled' : getTransferFailure(error) };
 }
 
-/** Limits how often a fast transfer renders. The first and the complete count always pass. */
+/**
+ * Returns a function that takes the number of bytes of `files` that have arrived, in their order.
+ * It limits how often a fast transfer renders; the first and the complete count always pass.
+ */
 export function createProgressReporter(
-  totalByteCount: number,
-  onProgress: (progress: ByteProgress) => void,
+  files: readonly MediaFile[],
+  onProgress: (progress: TransferProgress) => void,
 ): (completedByteCount: number) => void {
+  let totalByteCount = 0;
+  const endOffsets = files.map(({ bytes }) => (totalByteCount += bytes));
   let lastReportTimeMs = -Infinity;
+
   return (completedByteCount) => {
     const nowMs = performance.now();
     const isComplete = completedByteCount === totalByteCount;
     if (isComplete || nowMs - lastReportTimeMs >= MIN_PROGRESS_INTERVAL_MS) {
       lastReportTimeMs = nowMs;
-      onProgress({ completedByteCount, totalByteCount });
+      onProgress({
+        completedByteCount,
+        totalByteCount,
+        completedFileCount: endOffsets.filter((offset) => offset <= completedByteCount).length,
+        totalFileCount: files.length,
+      });
     }
   };
 }

@@ -1,0 +1,22 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import type { StatusMessageProps } from '../../../shared/components/StatusMessage';
+import { PhaseFrame } from './PhaseFrame';
+
+interface OutcomeViewProps extends StatusMessageProps {
+  header: ReactNode;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+/** How a transfer ended. It arrives without a touch, so a screen reader announces it. */
+export function OutcomeView({ header, footer, ...stateProps }: OutcomeViewProps): ReactElement {
+  const { title } = stateProps;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  return (
+    <PhaseFrame header={header} footer={footer}>
+      <EmptyState {...stateProps} />
+    </PhaseFrame>
+  );
+}
