@@ -1,0 +1,28 @@
+import type { Services } from '../../platform/Services';
+import { getTemporaryDirectory } from '../mediaFiles';
+import { removeTemporaryFiles } from './attachMedia';
+
+/**
+ * Resolves with the path of the thumbnail of `videoPath`, creating it if it is absent. Thumbnails
+ * are temporary files, so those of deleted videos are gone after the next launch.
+ */
+export async function loadVideoThumbnail(
+  { fileStore, videoEncoder }: Pick<Services, 'fileStore' | 'videoEncoder'>,
+  videoPath: string,
+): Promise<string> {
+  const directory = `${getTemporaryDirectory(fileStore)}/thumbnails`;
+  const thumbnailPath = `${directory}/${videoPath.split('/').at(-1)}.jpg`;
+  if (await fileStore.getByteCount(thumbnailPath)) {
+    return thumbnailPath;
+  }
+
+  await fileStore.createDirectory(directory);
+  const createdPath = await videoEncoder.createThumbnail(videoPath);
+  try {
+    await fileStore.move(createdPath, thumbnailPath);
+  } catch {
+    // Another view of the same video has stored its thumbnail first.
+    await removeTemporaryFiles(fileStore, [createdPath]);
+  }
+  return thumbnailPath;
+}

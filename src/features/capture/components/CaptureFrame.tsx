@@ -1,0 +1,80 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Notice } from '../../../shared/components/Notice';
+import { ConfirmSheet } from '../../../shared/components/sheets/ConfirmSheet';
+import { LowStorageNotice } from '../../../shared/media/LowStorageNotice';
+import { RADIUS, SPACING } from '../../../shared/theme';
+import type { Capture } from '../viewmodels/useCapture';
+import { useDiscardPrompt } from '../viewmodels/useDiscardPrompt';
+import type { Recording } from '../viewmodels/useRecording';
+import { useTargetStepTitle } from '../viewmodels/useTargetStepTitle';
+import { MediaScreenFrame } from './MediaScreenFrame';
+import { ReviewControls } from './ReviewControls';
+
+interface CaptureFrameProps {
+  capture: Capture;
+  recording?: Recording;
+  /** The shutter row, shown until something has been captured. */
+  controls: ReactNode;
+  /** The viewfinder, or the capture under review. */
+  children: ReactNode;
+}
+
+export function CaptureFrame({
+  capture,
+  recording,
+  controls,
+  children,
+}: CaptureFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const stepTitle = useTargetStepTitle();
+  const { pendingAction, retake, close } = useDiscardPrompt(capture, recording?.stop);
+  const { kind, source, failureMessage } = capture;
+
+  useEffect(() => {
+    if (failureMessage) {
+      AccessibilityInfo.announceForAccessibility(failureMessage);
+    }
+  }, [failureMessage]);
+
+  return (
+    <MediaScreenFrame
+      title={t(`capture.${kind}.title`)}
+      subtitle={stepTitle}
+      footer={
+        <View style={styles.controls}>
+          {source ? <ReviewControls capture={capture} onRetake={retake} /> : controls}
+        </View>
+      }
+    >
+      <View style={styles.stage}>{children}</View>
+      <View style={styles.notices}>
+        {failureMessage && <Notice tone="danger" icon="alert-circle" message={failureMessage} />}
+        {!failureMessage && !source && !capture.isCapturing && <LowStorageNotice />}
+        {!failureMessage && source && recording?.hasReachedLimit && (
+          <Notice
+            icon="clock"
+            message={t('capture.limitReached', { minutes: recording.maxDurationSec / 60 })}
+          />
+        )}
+      </View>
+      {pendingAction && (
+        <ConfirmSheet
+          title={t(`capture.${kind}.discardTitle`)}
+          message={t('capture.discardMessage')}
+          confirmLabel={t('capture.discard')}
+          onConfirm={pendingAction.run}
+          onClose={close}
+        />
+      )}
+    </MediaScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.sheet },
+  notices: { position: 'absolute', top: SPACING.md, left: SPACING.md, right: SPACING.md },
+  // The stage keeps its size when the shutter row gives way to the review buttons.
+  controls: { minHeight: 96, justifyContent: 'center' },
+});

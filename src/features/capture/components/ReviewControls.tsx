@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { ButtonRow } from '../../../shared/components/ButtonRow';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Typography } from '../../../shared/components/Typography';
+import { SPACING, usePalette } from '../../../shared/theme';
+import type { Capture } from '../viewmodels/useCapture';
+
+interface ReviewControlsProps {
+  capture: Capture;
+  onRetake: () => void;
+}
+
+export function ReviewControls({ capture, onRetake }: ReviewControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const { onMedia } = usePalette();
+  const { kind, saveFraction, failureMessage, keep, cancelSave } = capture;
+  const isSaving = saveFraction !== null;
+
+  // Cancel stands where Retake did, so a double tap on the keep button cannot reach it.
+  if (isSaving && kind === 'video') {
+    const label = t('capture.video.saving', { percent: Math.round(saveFraction * 100) });
+    return (
+      <View style={styles.progressRow}>
+        <Button variant="secondary" label={t('common.cancel')} onPress={cancelSave} />
+        <View style={styles.progress}>
+          <Typography variant="chip" color={onMedia}>
+            {label}
+          </Typography>
+          <ProgressBar isOnHeader label={label} fraction={saveFraction} />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <ButtonRow isLastEmphasized>
+      <Button
+        variant="secondary"
+        icon="rotate-ccw"
+        label={t('capture.retake')}
+        disabled={isSaving}
+        onPress={onRetake}
+      />
+      <Button
+        icon={failureMessage ? 'rotate-cw' : 'check'}
+        label={failureMessage ? t('common.retry') : t(`capture.${kind}.keep`)}
+        isBusy={isSaving}
+        onPress={keep}
+      />
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  progress: { flex: 1, gap: SPACING.sm },
+});

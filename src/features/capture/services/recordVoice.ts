@@ -1,0 +1,37 @@
+import type { RecordedFile } from '../../../platform/Camera';
+import type { VoiceRecorder } from '../../../platform/VoiceRecorder';
+
+/** The recorder has no interruption event: a call only makes its samples stop. */
+const SAMPLE_TIMEOUT_MS = 2000;
+/** The level of a quiet room, which the meter draws as empty. */
+const NOISE_FLOOR_DECIBELS = -55;
+
+/** Records until `stopSignal` aborts or the microphone is taken. `onLevel` receives 0 to 1. */
+export async function recordVoice(
+  recorder: VoiceRecorder,
+  path: string,
+  stopSignal: AbortSignal,
+  onLevel: (level: number) => void,
+): Promise<RecordedFile> {
+  let durationSec = 0;
+  let sampleTimer: ReturnType<typeof setTimeout> | undefined;
+  let finish = (): void => {};
+  const finished = new Promise<void>((resolve) => (finish = resolve));
+  stopSignal.addEventListener('abort', finish);
+
+  function restartSampleTimer(): void {
+    clearTimeout(sampleTimer);
+    sampleTimer = setTimeout(finish, SAMPLE_TIMEOUT_MS);
+  }
+
+  await recorder.start(path, ({ elapsedSec, levelDecibels }) => {
+    durationSec = elapsedSec;
+    restartSampleTimer();
+    onLevel(Math.min(1, Math.max(0, 1 - levelDecibels / NOISE_FLOOR_DECIBELS)));
+  });
+  restartSampleTimer();
+  await finished;
+  clearTimeout(sampleTimer);
+  await recorder.stop();
+  return { path, durationSec };
+}

@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import type {
+  CameraCapabilities,
+  CameraHandle,
+  CameraPosition,
+  CameraViewProps,
+} from '../../../platform/Camera';
+import { useIsForeground } from '../../../shared/hooks/useIsForeground';
+
+export interface CameraControls {
+  viewProps: CameraViewProps;
+  /** Null until the camera can capture. */
+  capabilities: CameraCapabilities | null;
+  hasFailed: boolean;
+  getCamera: () => CameraHandle;
+  toggleFlash: () => void;
+  flip: () => void;
+  restart: () => void;
+}
+
+export function useCameraControls(mode: CameraViewProps['mode']): CameraControls {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [position, setPosition] = useState<CameraPosition>('back');
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const [capabilities, setCapabilities] = useState<CameraCapabilities | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const onError = useCallback(() => setHasFailed(true), []);
+
+  return {
+    viewProps: {
+      ref: cameraRef,
+      mode,
+      position,
+      isFlashOn,
+      isActive: isFocused && isForeground,
+      onReady: setCapabilities,
+      onError,
+    },
+    capabilities,
+    hasFailed,
+    getCamera() {
+      if (!cameraRef.current) {
+        throw new Error('cameraRef is null: the viewfinder is not mounted');
+      }
+      return cameraRef.current;
+    },
+    toggleFlash: () => setIsFlashOn(!isFlashOn),
+    flip: () => setPosition(position === 'back' ? 'front' : 'back'),
+    restart() {
+      setCapabilities(null);
+      setHasFailed(false);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LOW_STORAGE_BYTE_COUNT } from '../../domain/media';
+import { Notice } from '../components/Notice';
+import { useServices } from '../contexts';
+import { useIsForeground } from '../hooks/useIsForeground';
+
+/** Checks on mounting and whenever the user returns, since they may have freed space meanwhile. */
+export function LowStorageNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { fileStore } = useServices();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [isLow, setIsLow] = useState(false);
+
+  useEffect(() => {
+    async function checkFreeSpace(): Promise<void> {
+      const freeByteCount = await fileStore.getFreeByteCount().catch(() => Infinity);
+      const isNowLow = freeByteCount < LOW_STORAGE_BYTE_COUNT;
+      if (isNowLow !== isLow) {
+        setIsLow(isNowLow);
+      }
+    }
+    if (isFocused && isForeground) {
+      void checkFreeSpace();
+    }
+  }, [fileStore, isFocused, isForeground, isLow]);
+
+  return isLow ? <Notice tone="danger" icon="hard-drive" message={t('media.lowStorage')} /> : null;
+}

@@ -1,0 +1,30 @@
+import { useCallback, useEffect, useState } from 'react';
+import { getMediaPath } from '../../data/mediaFiles';
+import type { MediaItem } from '../../domain/records';
+import { useServices } from '../contexts';
+
+interface MediaFile {
+  path: string;
+  uri: string;
+  isMissing: boolean;
+  /** For an image that exists and cannot be decoded. */
+  markMissing: () => void;
+}
+
+/** Assumes that the file exists until the check says otherwise, so that it is drawn at once. */
+export function useMediaFile({ fileName }: MediaItem): MediaFile {
+  const { fileStore } = useServices();
+  const path = getMediaPath(fileStore, fileName);
+  const [missingPath, setMissingPath] = useState<string | null>(null);
+  const markMissing = useCallback(() => setMissingPath(path), [path]);
+
+  useEffect(() => {
+    fileStore.getByteCount(path).then((byteCount) => {
+      if (byteCount === null) {
+        markMissing();
+      }
+    }, markMissing);
+  }, [fileStore, markMissing, path]);
+
+  return { path, uri: fileStore.getFileUri(path), isMissing: missingPath === path, markMissing };
+}
