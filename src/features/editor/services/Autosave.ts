@@ -78,6 +78,11 @@ export class Autosave<Fields> {
     return this.isPaused || this.getStatus() === 'saved';
   }
 
+  /** Gives up the pending write, so that closing the editor does not attempt it again. */
+  discardChanges(): void {
+    this.stateStore.setState({ isDirty: false, failure: null });
+  }
+
   /** Stops all writes, so that pending text cannot re-create a deleted record. */
   pause(): void {
     this.isPaused = true;

@@ -66,7 +66,7 @@ export function useEditorExit<Fields>(autosave: Autosave<Fields>): EditorExit {
     retrySave: () => autosave.flush(),
     discardAndLeave: blockedExit
       ? () => {
-          autosave.pause();
+          autosave.discardChanges();
           blockedExit.leave();
         }
       : undefined,

@@ -2,7 +2,7 @@ import { type RefObject, useRef } from 'react';
 import type { TextInput, TextInputProps, View } from 'react-native';
 import { useFocusedInputHandler } from 'react-native-keyboard-controller';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getRevealOffset } from '../services/getRevealOffset';
+import { type FieldGeometry, getRevealOffset } from '../services/getRevealOffset';
 
 export type FieldEvents = Pick<TextInputProps, 'onFocus' | 'onBlur' | 'onLayout'>;
 
@@ -25,7 +25,11 @@ export function useFieldScroll(
 ): FieldScroll {
   const formRef = useRef<View>(null);
   const inputRef = useRef<Pick<TextInput, 'measureLayout'> | null>(null);
-  const geometryRef = useRef({ caretBottom: 0, viewportHeight: 0, scrollOffset: 0 });
+  const geometryRef = useRef<Omit<FieldGeometry, 'fieldTop' | 'fieldHeight'>>({
+    caretBottom: null,
+    viewportHeight: 0,
+    scrollOffset: 0,
+  });
 
   function revealField(): void {
     if (formRef.current && geometryRef.current.viewportHeight > 0) {
@@ -58,11 +62,13 @@ export function useFieldScroll(
     fieldEvents: {
       onFocus: ({ currentTarget }) => {
         inputRef.current = currentTarget;
-        revealField();
+        // An input with autoFocus is focused before it has been laid out.
+        requestAnimationFrame(revealField);
       },
       onBlur: ({ currentTarget }) => {
         if (inputRef.current === currentTarget) {
           inputRef.current = null;
+          geometryRef.current.caretBottom = null;
         }
         onFieldBlur();
       },
