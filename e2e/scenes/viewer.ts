@@ -1,3 +1,73 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import type { Scene } from '../support/scene';
+import { getButton } from '../support/test';
 
-export const viewerScenes: Scene[] = [];
+const SAMPLE_TITLE = 'Close the register';
+const LONG_TITLE = 'Deep clean the refrigerated display counter and record';
+
+export function openViewer(page: Page, title: string) {
+  return page.getByRole('button', { name: title }).first().click();
+}
+
+function expandNotes(page: Page, t: TFunction, count: number) {
+  return page.getByRole('button', { name: t('viewer.notes.count', { count }) }).click();
+}
+
+async function openHistory(page: Page, t: TFunction, title: string) {
+  await openViewer(page, title);
+  await page
+    .getByRole('heading', { name: t('viewer.runs.title') })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+}
+
+export const viewerScenes: Scene[] = [
+  { name: 'viewer', query: 'sample', open: (page) => openViewer(page, SAMPLE_TITLE) },
+  {
+    name: 'viewer-notes',
+    query: 'sample',
+    open: async (page, t) => {
+      await openViewer(page, SAMPLE_TITLE);
+      await expandNotes(page, t, 2);
+    },
+  },
+  {
+    name: 'viewer-history',
+    query: 'sample',
+    open: (page, t) => openHistory(page, t, SAMPLE_TITLE),
+  },
+  {
+    name: 'viewer-history-empty',
+    query: 'sample',
+    open: (page, t) => openHistory(page, t, 'Clean the espresso machine'),
+  },
+  {
+    name: 'viewer-all-learners',
+    query: 'sample=10',
+    open: async (page, t) => {
+      await openViewer(page, 'Clean the register 1');
+      await getButton(page, t('viewer.learners.showAll', { trainedCount: 25 })).click();
+    },
+  },
+  {
+    name: 'viewer-draft',
+    query: 'sample=long',
+    open: (page, t) => openViewer(page, t('common.untitledProcedure')),
+  },
+  { name: 'viewer-long', query: 'sample=long', open: (page) => openViewer(page, LONG_TITLE) },
+  {
+    name: 'viewer-long-jump',
+    query: 'sample=long',
+    open: async (page, t) => {
+      await openViewer(page, LONG_TITLE);
+      await page.emulateMedia({ reducedMotion: 'reduce' });
+      await expandNotes(page, t, 3);
+      await page.getByRole('button', { name: 'Tắt máy trộn' }).click();
+    },
+  },
+  {
+    name: 'viewer-long-history',
+    query: 'sample=long',
+    open: (page, t) => openHistory(page, t, LONG_TITLE),
+  },
+];
