@@ -16,11 +16,30 @@ function preventScrollDuringDrag(event: TouchEvent): void {
   }
 }
 
+/**
+ * react-native-web calls onLayout when a row resizes, but not when it moves. An invisible change
+ * of the list's width makes every row report its position.
+ */
+function remeasureRows(mutations: MutationRecord[]): void {
+  const lists = mutations.map(({ target }) => (target as Element).closest(LIST_SELECTOR));
+  for (const list of new Set(lists)) {
+    if (list instanceof HTMLElement) {
+      const paddingPx = parseFloat(list.style.paddingRight || '0');
+      list.style.paddingRight = `${(paddingPx + 1 / 32) % (1 / 4)}px`;
+    }
+  }
+}
+
 /** Makes every DragList behave in a browser as it does on a phone. */
 export function BrowserDragProvider({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
-    return () => document.removeEventListener('touchmove', preventScrollDuringDrag);
+    const observer = new MutationObserver(remeasureRows);
+    observer.observe(document.body, { childList: true, subtree: true });
+    return () => {
+      document.removeEventListener('touchmove', preventScrollDuringDrag);
+      observer.disconnect();
+    };
   }, []);
 
   return (
