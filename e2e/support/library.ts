@@ -2,6 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { waitForStableLayout } from './scene';
 import { expect, getButton } from './test';
 
+/** A lifted card starts to follow the pointer only after this distance. */
+const DRAG_ACTIVATION_DISTANCE = 16;
+
 export function getCard(page: Page, title: string) {
   return getButton(page, new RegExp(`^${title}`));
 }
@@ -36,9 +39,9 @@ export async function liftCard(page: Page, card: Locator) {
 export async function dragCardBelow(page: Page, card: Locator, row: Locator) {
   const [cardBox, rowBox] = [await getBox(card), await getBox(row)];
   const rowBottom = rowBox.y + rowBox.height;
-  const halfHeight = cardBox.height / 2;
+  const offset = cardBox.height / 2 - DRAG_ACTIVATION_DISTANCE;
   // The rows that a card passes on its way down move up by its height.
-  const targetY = rowBox.y > cardBox.y ? rowBottom - halfHeight : rowBottom + halfHeight;
+  const targetY = rowBox.y > cardBox.y ? rowBottom - offset : rowBottom + offset;
   await page.mouse.move(cardBox.x + cardBox.width / 2, targetY, { steps: 30 });
   await waitForStableLayout(page);
 }

@@ -73,13 +73,21 @@ export function CategoryHeader({ row, onToggle, showSheet }: CategoryHeaderProps
   );
 }
 
+interface CategoryPlaceholderProps {
+  row: SectionRow;
+  onCreateProcedure: (categoryId?: string) => void;
+}
+
 /** The drop target of an empty category. */
-export function CategoryPlaceholder({ onPress }: { onPress: () => void }): ReactElement {
+export function CategoryPlaceholder({
+  row: { category },
+  onCreateProcedure,
+}: CategoryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Touchable style={useStyles().placeholder} onPress={onPress}>
+    <Touchable style={useStyles().placeholder} onPress={() => onCreateProcedure(category?.id)}>
       <Typography variant="caption" isSecondary isCentered>
-        {t('library.category.placeholder')}
+        {t(category ? 'library.category.placeholder' : 'library.category.dropHere')}
       </Typography>
     </Touchable>
   );

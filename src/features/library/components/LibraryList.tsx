@@ -56,12 +56,13 @@ export function LibraryList({
           />
         );
       }
+      // Stays in `rows` while hidden: the list cancels a drag when its rows change.
       const isEmptyUncategorized = row.category === null && row.procedureCount === 0;
       if (isEmptyUncategorized && !isDragging) {
         return null;
       }
       return row.kind === 'placeholder' ? (
-        <CategoryPlaceholder onPress={() => actions.createProcedure(row.category?.id)} />
+        <CategoryPlaceholder row={row} onCreateProcedure={actions.createProcedure} />
       ) : (
         <CategoryHeader
           row={row}

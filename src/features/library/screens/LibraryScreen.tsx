@@ -29,7 +29,7 @@ export function LibraryScreen(): ReactElement {
         variant="primary"
         icon="plus"
         label={t('common.add')}
-        onPress={() => showSheet({ kind: 'addMenu' })}
+        onPress={library.showAddMenu}
       />
     </>
   );

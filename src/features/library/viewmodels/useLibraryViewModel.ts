@@ -27,6 +27,7 @@ interface LibraryViewModel {
   actions: LibraryActions;
   sheet: LibrarySheet | null;
   showSheet: ShowSheet;
+  showAddMenu: () => void;
   closeSheet: () => void;
 }
 
@@ -67,6 +68,11 @@ export function useLibraryViewModel(): LibraryViewModel {
     actions,
     sheet,
     showSheet: setSheet,
+    showAddMenu: () => {
+      // The query would hide the procedure or category that is about to be added.
+      setQuery('');
+      setSheet({ kind: 'addMenu' });
+    },
     closeSheet: () => setSheet(null),
   };
 }
