@@ -1,16 +1,30 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import type { ScannerDevice, ScannerViewProps } from '../../src/platform/ScannerView';
+import type { ScannerViewProps } from '../../src/platform/ScannerView';
 import { Button } from '../../src/shared/components/Button';
 import { CappedTextView } from '../../src/shared/components/CappedTextView';
 import { darkPalette, INPUT_HEIGHT, RADIUS, SPACING, TEXT_STYLES } from '../../src/shared/theme';
 
+/** `cameraOption` is "none" for a phone without a camera, or "failed" for a camera that fails. */
 export function createPreviewScannerView(
-  device: ScannerDevice | null,
+  cameraOption: string | null,
 ): ComponentType<ScannerViewProps> {
-  return function PreviewScannerView({ isActive, onScan, onDeviceChange }): ReactElement | null {
+  const device = cameraOption === 'none' ? null : { hasTorch: true };
+
+  return function PreviewScannerView({
+    isActive,
+    onScan,
+    onDeviceChange,
+    onError,
+  }): ReactElement | null {
     const [text, setText] = useState('');
     useEffect(() => onDeviceChange(device), [onDeviceChange]);
+    useEffect(() => {
+      if (cameraOption === 'failed' && isActive) {
+        const timer = setTimeout(onError);
+        return () => clearTimeout(timer);
+      }
+    }, [isActive, onError]);
 
     if (!device || !isActive) {
       return null;

@@ -25,10 +25,9 @@ export function createPreviewLabelServices(
   _fileStore: BrowserFileStore,
   { parameters }: PreviewOptions,
 ): LabelServices {
-  const hasCamera = parameters.get('camera') !== 'none';
   return {
     printer: browserPrinter,
-    ScannerView: createPreviewScannerView(hasCamera ? { hasTorch: true } : null),
+    ScannerView: createPreviewScannerView(parameters.get('camera')),
     incomingLinks: createBrowserLinks(parameters),
   };
 }

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { isLocalAddress, type PairCode, pairCodeSchema, TRANSFER_VERSION } from './pairCode';
 import type { ShopState } from './shopState';
 
+/** The blank margin that ISO/IEC 18004 requires on each side of a code. */
+export const QUIET_ZONE_MODULE_COUNT = 4;
+
 export interface ProcedureLink {
   procedureId: string;
   stepId?: string;

@@ -2,10 +2,8 @@ import { create as createQrCode } from 'qrcode';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import QrCodeSvg from 'react-native-qrcode-svg';
+import { QUIET_ZONE_MODULE_COUNT } from '../../domain/qrPayload';
 import { usePalette } from '../theme';
-
-/** The blank margin that ISO/IEC 18004 requires on each side of a code. */
-export const QUIET_ZONE_MODULE_COUNT = 4;
 
 interface QrCodeProps {
   value: string;

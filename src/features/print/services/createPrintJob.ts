@@ -6,9 +6,9 @@ import {
   type LabelLayout,
 } from '../../../domain/labelLayout';
 import { PAGE_MARGIN_MM, PAPER_SIZES, type PaperName } from '../../../domain/paperSizes';
+import { QUIET_ZONE_MODULE_COUNT } from '../../../domain/qrPayload';
 import type { PrintJob } from '../../../platform/Printer';
-import { QUIET_ZONE_MODULE_COUNT } from '../../../shared/components/QrCode';
-import { lightPalette } from '../../../shared/theme';
+import { lightPalette } from '../../../shared/theme/palettes';
 
 const { paper, ink, cutLine } = lightPalette;
 
