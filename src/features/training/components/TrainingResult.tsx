@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getWarningText, listHighlightedSteps } from '../../../domain/notes';
-import { listCompleteQuestions, type ProcedureContent } from '../../../domain/procedureContent';
+import type { ProcedureContent } from '../../../domain/procedureContent';
 import type { Learner } from '../../../domain/records';
 import { Button } from '../../../shared/components/Button';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
@@ -15,6 +15,7 @@ import type { CommitFailure } from '../../../shared/session/useRetryableCommit';
 interface TrainingResultProps {
   content: ProcedureContent;
   learner: Learner;
+  questionCount: number;
   commitFailure: CommitFailure | null;
   onStartQuiz: () => void;
   onClose: () => void;
@@ -23,13 +24,13 @@ interface TrainingResultProps {
 export function TrainingResult({
   content,
   learner,
+  questionCount,
   commitFailure,
   onStartQuiz,
   onClose,
 }: TrainingResultProps): ReactElement {
   const { t } = useTranslation();
   const highlightedSteps = listHighlightedSteps(content.steps);
-  const questionCount = listCompleteQuestions(content).length;
   const title = t('common.status.learned');
   const message = t('training.result.message', {
     name: learner.displayName,

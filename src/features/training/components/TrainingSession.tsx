@@ -26,6 +26,7 @@ export function TrainingSession({ content, learner }: TrainingSessionProps): Rea
       <TrainingResult
         content={content}
         learner={learner}
+        questionCount={viewModel.quizQuestionCount}
         commitFailure={viewModel.commitFailure}
         onStartQuiz={viewModel.startQuiz}
         onClose={viewModel.close}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { getNoteChange, type NoteChange } from '../../../domain/notes';
-import type { ProcedureContent } from '../../../domain/procedureContent';
-import { recordTraining } from '../../../domain/progress';
+import { listCompleteQuestions, type ProcedureContent } from '../../../domain/procedureContent';
+import { canRecordProgress, recordTraining } from '../../../domain/progress';
 import type { Learner, Step } from '../../../domain/records';
-import { findProgress } from '../../../domain/shopState';
+import { findProgress, getContent } from '../../../domain/shopState';
 import { useShopStore } from '../../../shared/contexts';
+import { useShopState } from '../../../shared/hooks/useShopState';
 import { useRootNavigation } from '../../../shared/routes';
 import { type CommitFailure, useRetryableCommit } from '../../../shared/session/useRetryableCommit';
 
@@ -14,6 +15,8 @@ interface TrainingSessionViewModel {
   noteChange: NoteChange | null;
   isFirstStep: boolean;
   isLastStep: boolean;
+  /** The questions that a quiz started now would ask; zero if its result could not be stored. */
+  quizQuestionCount: number;
   commitFailure: CommitFailure | null;
   showPreviousStep: () => void;
   showNextStep: () => void;
@@ -33,6 +36,11 @@ export function useTrainingSessionViewModel(
   const [initialProgress] = useState(() => findProgress(store.getState(), learner.id, procedureId));
   const [stepIndex, setStepIndex] = useState(0);
   const step = content.steps[stepIndex];
+  const quizQuestionCount = useShopState((state) =>
+    canRecordProgress(state, learner.id, procedureId)
+      ? listCompleteQuestions(getContent(state, procedureId)).length
+      : 0,
+  );
 
   function finish(): void {
     const finishedAt = new Date().toISOString();
@@ -45,6 +53,7 @@ export function useTrainingSessionViewModel(
     noteChange: step ? getNoteChange(step, initialProgress) : null,
     isFirstStep: stepIndex === 0,
     isLastStep: stepIndex === content.steps.length - 1,
+    quizQuestionCount,
     commitFailure: failure,
     // No updater functions here: two presses before the next render must move one step.
     showPreviousStep: () => setStepIndex(stepIndex - 1),
