@@ -11,7 +11,7 @@ const LIST_CSS = `#root ${LIST_SELECTOR} { position: static; transform: none; }`
 /** The browser would otherwise cancel the pointer of a touch drag in order to scroll. */
 function preventScrollDuringDrag(event: TouchEvent): void {
   const list = (event.target as Element).closest(LIST_SELECTOR);
-  if (list && getComputedStyle(list).overflowY === 'hidden') {
+  if (list && getComputedStyle(list).overflow === 'hidden') {
     event.preventDefault();
   }
 }

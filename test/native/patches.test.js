@@ -69,10 +69,28 @@ describe('react-native-compressor', () => {
     );
   });
 
+  test('deletes the partial Android output on failure and on cancel', () => {
+    const source = readText(
+      `${PACKAGE_DIRECTORY}/android/src/main/java/com/reactnativecompressor/Utils/Utils.kt`,
+    );
+
+    expect(source.match(/File\(destinationPath\)\.delete\(\)/g)).toHaveLength(2);
+  });
+
   test('never copies source metadata to the iOS output video', () => {
     expect(readText(`${PACKAGE_DIRECTORY}/ios/Video/VideoMain.swift`)).not.toContain(
       'exporter.metadata',
     );
+  });
+});
+
+describe('react-native-image-picker', () => {
+  test('copies a picked Android file once', () => {
+    const source = readText(
+      'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+    );
+
+    expect(source.match(/[=] getAppSpecificStorageUri\(/g)).toHaveLength(1);
   });
 });
 
