@@ -6,7 +6,7 @@ import type {
   Sockets,
   SocketServer,
 } from '../../src/platform/Sockets';
-import { FakeSocket } from '../../test/fakes/FakeSocket';
+import { FakeSocket, type SocketLink } from '../../test/fakes/FakeSocket';
 
 /** The server's first packet on a connection's channel is "accept". */
 type Packet = Uint8Array | 'accept' | 'close';
@@ -17,8 +17,7 @@ function openServerChannel({ host, port }: SocketAddress): BroadcastChannel {
 
 /** Connects preview tabs. A server has one BroadcastChannel, and so has each connection. */
 export class BroadcastSockets implements Sockets {
-  /** `packetDelayMs` is how long each write of this tab takes to arrive. */
-  constructor(private readonly packetDelayMs: number) {}
+  constructor(private readonly interceptLink: (link: SocketLink) => SocketLink = (link) => link) {}
 
   async listen(address: SocketAddress, { onConnection }: ServerHandlers): Promise<SocketServer> {
     const serverChannel = openServerChannel(address);
@@ -49,16 +48,11 @@ export class BroadcastSockets implements Sockets {
   }
 
   private createSocket(channel: BroadcastChannel): Socket {
-    let queueTail = Promise.resolve();
-    const sendPacket = (packet: Packet): void => {
-      queueTail = queueTail.then(async () => {
-        if (this.packetDelayMs > 0) {
-          await new Promise((resolve) => setTimeout(resolve, this.packetDelayMs));
-        }
-        channel.postMessage(packet);
-      });
+    const link: SocketLink = {
+      sendData: (bytes) => channel.postMessage(bytes),
+      sendClose: () => channel.postMessage('close' satisfies Packet),
     };
-    const socket = new FakeSocket({ sendData: sendPacket, sendClose: () => sendPacket('close') });
+    const socket = new FakeSocket(this.interceptLink(link));
     channel.onmessage = ({ data: packet }: MessageEvent<Packet>) =>
       packet instanceof Uint8Array ? socket.receiveData(packet) : socket.receiveClose();
     return socket;

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { ScrollBody } from '../../../shared/components/ScreenFrame';
 import { StatusMessage, type StatusMessageProps } from '../../../shared/components/StatusMessage';
+import { useAnnouncement } from '../../../shared/session/useAnnouncement';
 import { SPACING, usePalette } from '../../../shared/theme';
 import type { TransferProgress } from '../services/transferTask';
 import { PhaseFrame } from './PhaseFrame';
@@ -26,6 +27,7 @@ export function ActivityView({
 }: ActivityViewProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = usePalette();
+  useAnnouncement([messageProps.title]);
   const footer = (
     <Button
       variant="secondary"

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import type { StatusMessageProps } from '../../../shared/components/StatusMessage';
+import { useAnnouncement } from '../../../shared/session/useAnnouncement';
 import { PhaseFrame } from './PhaseFrame';
 
 interface OutcomeViewProps extends StatusMessageProps {
@@ -12,8 +12,7 @@ interface OutcomeViewProps extends StatusMessageProps {
 
 /** How a transfer ended. It arrives without a touch, so a screen reader announces it. */
 export function OutcomeView({ header, footer, ...stateProps }: OutcomeViewProps): ReactElement {
-  const { title } = stateProps;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement([stateProps.title]);
   return (
     <PhaseFrame header={header} footer={footer}>
       <EmptyState {...stateProps} />

@@ -52,6 +52,7 @@ export class MediaReceiver {
   /** Repeats the ack while `task` runs, so that a slow link or commit is not taken for silence. */
   async withKeepalive<Result>(task: () => Promise<Result>): Promise<Result> {
     const timer = setInterval(() => {
+      this.onReceived(this.receivedByteCount);
       this.sendAck().catch(() => this.stream.close());
     }, KEEPALIVE_INTERVAL_MS);
     try {

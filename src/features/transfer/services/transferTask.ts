@@ -41,13 +41,14 @@ export function createProgressReporter(
 ): (completedByteCount: number) => void {
   let totalByteCount = 0;
   const endOffsets = files.map(({ bytes }) => (totalByteCount += bytes));
-  let lastReportTimeMs = -Infinity;
+  let lastReport = { timeMs: -Infinity, byteCount: -1 };
 
   return (completedByteCount) => {
     const nowMs = performance.now();
     const isComplete = completedByteCount === totalByteCount;
-    if (isComplete || nowMs - lastReportTimeMs >= MIN_PROGRESS_INTERVAL_MS) {
-      lastReportTimeMs = nowMs;
+    const isDue = isComplete || nowMs - lastReport.timeMs >= MIN_PROGRESS_INTERVAL_MS;
+    if (isDue && completedByteCount !== lastReport.byteCount) {
+      lastReport = { timeMs: nowMs, byteCount: completedByteCount };
       onProgress({
         completedByteCount,
         totalByteCount,

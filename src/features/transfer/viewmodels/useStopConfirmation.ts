@@ -1,6 +1,5 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useRootNavigation } from '../../../shared/routes';
+import { useLeaveConfirmation } from '../../../shared/session/useLeaveConfirmation';
 
 interface StopConfirmationOptions {
   /** The phones are connected, so leaving the screen would end the transfer. */
@@ -22,22 +21,27 @@ export function useStopConfirmation({
   isCancellable,
   cancelTransfer,
 }: StopConfirmationOptions): StopConfirmation {
-  const navigation = useRootNavigation();
-  const [request, setRequest] = useState<{ leaveAction?: NavigationAction } | null>(null);
-  if (request && !isCancellable) {
-    setRequest(null);
+  const leaveRequest = useLeaveConfirmation(isConnected);
+  const [isStopRequested, setIsStopRequested] = useState(false);
+  const isOpen = isStopRequested || leaveRequest !== null;
+
+  function dismiss(): void {
+    setIsStopRequested(false);
+    leaveRequest?.cancel();
   }
-  usePreventRemove(isConnected, ({ data }) => setRequest({ leaveAction: data.action }));
+
+  // The transfer moved on while the question was open.
+  if (isOpen && !isCancellable) {
+    dismiss();
+  }
 
   return {
-    isOpen: request !== null,
-    requestStop: () => setRequest({}),
-    dismiss: () => setRequest(null),
+    isOpen,
+    dismiss,
+    requestStop: () => setIsStopRequested(true),
     confirmStop() {
       cancelTransfer();
-      if (request?.leaveAction) {
-        navigation.dispatch(request.leaveAction);
-      }
+      leaveRequest?.confirm();
     },
   };
 }
