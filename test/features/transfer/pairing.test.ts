@@ -83,7 +83,9 @@ describe('the pair code', () => {
     await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
 
     expect(await finalState).toEqual(createFailure('codeExpired'));
-    expect(await scanPairCode(receiver, pairCode).finalState).toEqual(createFailure('codeRejected'));
+    expect(await scanPairCode(receiver, pairCode).finalState).toEqual(
+      createFailure('codeRejected'),
+    );
   });
 
   test('expires although the sender’s timers were suspended', async () => {
@@ -92,7 +94,9 @@ describe('the pair code', () => {
 
     jest.setSystemTime(Date.now() + FIVE_MINUTES_MS);
 
-    expect(await scanPairCode(receiver, pairCode).finalState).toEqual(createFailure('codeRejected'));
+    expect(await scanPairCode(receiver, pairCode).finalState).toEqual(
+      createFailure('codeRejected'),
+    );
   });
 });
 

@@ -1,8 +1,5 @@
 import { getMediaPath, listMediaItems } from '../../../src/data/mediaFiles';
-import {
-  createImportChoices,
-  type ImportChoices,
-} from '../../../src/domain/import/importChoices';
+import { createImportChoices, type ImportChoices } from '../../../src/domain/import/importChoices';
 import type { PairCode } from '../../../src/domain/pairCode';
 import type { ShareSelection } from '../../../src/domain/shareSelection';
 import { type ReceiveState, runReceive } from '../../../src/features/transfer/services/runReceive';

@@ -88,7 +88,7 @@ export function decodeFrames(segments: Buffer[], direction: Direction, pairCode:
 
   const stream = Buffer.concat(plaintexts);
   const frames = [];
-  for (let offset = 0; offset < stream.length; ) {
+  for (let offset = 0; offset < stream.length;) {
     const endOffset = offset + 4 + stream.readUInt32BE(offset);
     const frame = JSON.parse(stream.toString('utf8', offset + 4, endOffset));
     frames.push(frame);

@@ -68,7 +68,7 @@ test('the files arrive wherever the network splits the stream', async () => {
     network.interceptLink = (link) => ({
       ...link,
       sendData(bytes) {
-        for (let offset = 0; offset < bytes.length; ) {
+        for (let offset = 0; offset < bytes.length;) {
           const endOffset = offset + chunkLengths[chunkIndex++ % chunkLengths.length]!;
           link.sendData(bytes.subarray(offset, endOffset));
           offset = endOffset;
@@ -177,7 +177,9 @@ test('a later share with media fills in the missing files', async () => {
 test('a file that is missing on the sender does not stop the others', async () => {
   const content = buildMixerContent();
   const { sender, receiver } = await createPhones({ contents: [content] });
-  await sender.fileStore.deleteFile(getMediaPath(sender.fileStore, content.mediaItems[0]!.fileName));
+  await sender.fileStore.deleteFile(
+    getMediaPath(sender.fileStore, content.mediaItems[0]!.fileName),
+  );
 
   const { receiverState } = await runTransfer({ sender, receiver });
 
