@@ -1,0 +1,48 @@
+import { getCard } from './support/library';
+import { expect, getButton, getHeading, getVisibleText, openApp, test } from './support/test';
+import { startRun } from './support/training';
+
+const THREE_STEP_TITLE = 'Greet and take an order';
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, 'sample');
+  await startRun(page, THREE_STEP_TITLE);
+});
+
+test('Acceptance check 6: Execute mode', async ({ page }) => {
+  for (const stepNumber of [1, 2, 3]) {
+    await expect(getVisibleText(page, `Step ${stepNumber} of 3`)).toBeVisible();
+    await getButton(page, 'Confirm').click();
+  }
+
+  await expect(getHeading(page, 'All done')).toBeVisible();
+  await expect(getVisibleText(page, 'Duration').locator('..')).toContainText(/\d+ s/);
+  await openApp(page);
+  await getCard(page, THREE_STEP_TITLE).click();
+  await expect(getVisibleText(page, /^Done$/)).toBeVisible();
+});
+
+test('the viewer lists a run that was left as abandoned', async ({ page }) => {
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Leave').click();
+
+  await expect(getVisibleText(page, /^Abandoned$/)).toBeVisible();
+});
+
+test('a double tap on Confirm ticks one step', async ({ page }) => {
+  await getButton(page, 'Confirm').dblclick();
+
+  await expect(getButton(page, 'Confirm')).toBeEnabled();
+  await expect(getVisibleText(page, 'Step 2 of 3')).toBeVisible();
+});
+
+test('a tap that is held from the previous step ticks nothing', async ({ page }) => {
+  await getButton(page, 'Confirm').click();
+  await page.mouse.down();
+  await expect(getButton(page, 'Confirm')).toBeEnabled();
+
+  await page.mouse.up();
+
+  await getButton(page, 'Close').click();
+  await expect(getVisibleText(page, 'Steps confirmed: 1 of 3.')).toBeVisible();
+});
