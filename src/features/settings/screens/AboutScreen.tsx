@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { BarHeader } from '../../../shared/components/BarHeader';
+import { IconTile } from '../../../shared/components/IconTile';
 import { ListRow } from '../../../shared/components/ListRow';
 import { ScreenFrame, ScrollBody } from '../../../shared/components/ScreenFrame';
 import { Typography } from '../../../shared/components/Typography';
 import { useRootNavigation } from '../../../shared/routes';
 import { RADIUS, SPACING } from '../../../shared/theme';
 import { APP_NAME, APP_VERSION } from '../appInfo';
+import { AboutStatement, STATEMENT_ICON_SIZE } from '../components/AboutStatement';
 import { SettingsGroup } from '../components/SettingsGroup';
 
 const PRIVACY_POINTS = [
@@ -35,22 +37,22 @@ export function AboutScreen(): ReactElement {
         </View>
         <SettingsGroup title={t('settings.about.privacy.title')}>
           {PRIVACY_POINTS.map(({ key, icon }) => (
-            <ListRow
+            <AboutStatement
               key={key}
               icon={icon}
               title={t(`settings.about.privacy.${key}.title`)}
-              subtitle={t(`settings.about.privacy.${key}.message`)}
+              message={t(`settings.about.privacy.${key}.message`)}
             />
           ))}
         </SettingsGroup>
         <SettingsGroup title={t('settings.about.credits')}>
-          <ListRow
+          <AboutStatement
             icon="globe"
             title={t('settings.about.translations.title')}
-            subtitle={t('settings.about.translations.message')}
+            message={t('settings.about.translations.message')}
           />
           <ListRow
-            icon="file-text"
+            leading={<IconTile icon="file-text" size={STATEMENT_ICON_SIZE} />}
             title={t('settings.licenses.title')}
             subtitle={t('settings.licenses.subtitle')}
             onPress={() => navigation.navigate('Licenses')}

@@ -67,7 +67,9 @@ export function StepList({
             collapsable={false}
             style={styles.stack}
           >
-            {isTarget && target.isFallback && <Notice message={t('viewer.stepGone')} />}
+            {isTarget && target.isFallback && step.index === 0 && (
+              <Notice message={t('viewer.stepGone')} />
+            )}
             <ViewerStep
               content={content}
               step={step}

@@ -34,6 +34,10 @@ export function TrainedLearnersSection({
   const title = t('viewer.learners.title');
   const trainedCount = trainedLearners.length;
 
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+  }
+
   function renderRow({ learner, progress }: TrainedLearner): ReactElement {
     const trainedAt = progress.learnedAt ?? progress.completedAt;
     return (
@@ -42,7 +46,7 @@ export function TrainedLearnersSection({
         name={learner.displayName}
         details={trainedAt ? formatDate(trainedAt) : ''}
         onPress={() => {
-          setIsSheetOpen(false);
+          closeSheet();
           onSelect(learner.id);
         }}
       >
@@ -74,7 +78,11 @@ export function TrainedLearnersSection({
         )}
       </ListGroup>
       {isSheetOpen && (
-        <BottomSheet title={title} onClose={() => setIsSheetOpen(false)}>
+        <BottomSheet
+          title={title}
+          footer={<Button variant="secondary" label={t('common.done')} onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
           <ListGroup>{trainedLearners.map(renderRow)}</ListGroup>
         </BottomSheet>
       )}

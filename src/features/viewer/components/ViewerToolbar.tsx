@@ -47,10 +47,12 @@ export function ViewerToolbar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { onHeader } = usePalette();
+  const motionDuration = useMotionDuration();
   const backdropStyle = {
     opacity: mode === 'transparent' ? 0 : 1,
     transitionProperty: 'opacity',
-    transitionDuration: useMotionDuration(),
+    // No fade after a jump, which would leave the white icons over the steps.
+    transitionDuration: mode === 'titled' ? 0 : motionDuration,
   } as const;
 
   return (

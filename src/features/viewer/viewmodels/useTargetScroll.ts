@@ -45,7 +45,7 @@ export function useTargetScroll(target: StepTarget, toolbarHeight: number): Targ
   const isMotionReduced = useReducedMotion();
 
   const alignTarget = useCallback(async () => {
-    if (releasedTargetRef.current === target) {
+    if (scrollHeight === 0 || releasedTargetRef.current === target) {
       return;
     }
     const [step, warning] = await Promise.all([
@@ -64,10 +64,8 @@ export function useTargetScroll(target: StepTarget, toolbarHeight: number): Targ
   }, [isMotionReduced, scrollHeight, target, toolbarHeight]);
 
   useEffect(() => {
-    if (scrollHeight > 0) {
-      void alignTarget();
-    }
-  }, [alignTarget, scrollHeight]);
+    void alignTarget();
+  }, [alignTarget]);
 
   return {
     scrollRef,
