@@ -15,6 +15,9 @@ export async function loadVideoThumbnail(
   if (await fileStore.getByteCount(thumbnailPath)) {
     return thumbnailPath;
   }
+  if (!(await fileStore.getByteCount(videoPath))) {
+    throw new Error(`videoPath ${videoPath} is missing or empty`);
+  }
 
   await fileStore.createDirectory(directory);
   const createdPath = await videoEncoder.createThumbnail(videoPath);

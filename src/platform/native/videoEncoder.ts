@@ -3,21 +3,27 @@ import type { VideoEncoder } from '../VideoEncoder';
 import { convertPathToUri, convertUriToPath } from './fileUri';
 
 export const nativeVideoEncoder: VideoEncoder = {
-  async encode(path, { maxSidePixels, signal, onProgress }) {
-    const uri = await Video.compress(
-      convertPathToUri(path),
-      {
-        compressionMethod: 'auto',
-        maxSize: maxSidePixels,
-        // A file at or under this size is returned as it is, with its codec and its location.
-        minimumFileSizeForCompress: 0,
-        progressDivider: 1,
-        getCancellationId: (id) =>
-          signal.addEventListener('abort', () => Video.cancelCompression(id)),
-      },
-      onProgress,
-    );
-    return convertUriToPath(uri);
+  encode(path, { maxSidePixels, signal, onProgress }) {
+    return new Promise((resolve, reject) => {
+      function cancelJob(cancellationId: string): void {
+        Video.cancelCompression(cancellationId);
+        // On Android, a job cancelled while it copies the audio track never settles.
+        reject(new Error(`encoding of path ${path} was cancelled`));
+      }
+
+      Video.compress(
+        convertPathToUri(path),
+        {
+          compressionMethod: 'auto',
+          maxSize: maxSidePixels,
+          // A file at or under this size is returned as it is, with its codec and its location.
+          minimumFileSizeForCompress: 0,
+          progressDivider: 1,
+          getCancellationId: (id) => signal.addEventListener('abort', () => cancelJob(id)),
+        },
+        onProgress,
+      ).then((uri) => resolve(convertUriToPath(uri)), reject);
+    });
   },
 
   async createThumbnail(path) {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../shared/contexts';
 import { createStyleHook, SPACING } from '../../../shared/theme';
@@ -14,9 +14,12 @@ interface ViewfinderProps {
 export function Viewfinder({ camera, children }: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const { CameraView } = useServices();
+  const { viewProps, clearCapabilities } = camera;
+  useEffect(() => clearCapabilities, [clearCapabilities]);
+
   return (
     <>
-      <CameraView {...camera.viewProps} />
+      <CameraView {...viewProps} />
       <View style={styles.overlay}>
         <View style={[styles.grid, styles.columns]} />
         <View style={[styles.grid, styles.rows]} />

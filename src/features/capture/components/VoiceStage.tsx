@@ -20,7 +20,7 @@ export function VoiceStage({ icon, message, children }: VoiceStageProps): ReactE
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.halo}>
           <View style={styles.disc}>
-            <Icon name={icon} size={32} color={palette.onPrimary} />
+            <Icon name={icon} size={32} color={palette.headerAccent} />
           </View>
         </View>
         <Typography color={palette.onHeader} isCentered>
@@ -41,5 +41,5 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: RADIUS.round,
     backgroundColor: palette.headerSurface,
   },
-  disc: { padding: SPACING.xl, borderRadius: RADIUS.round, backgroundColor: palette.primary },
+  disc: { padding: SPACING.xl, borderRadius: RADIUS.round, backgroundColor: palette.headerSurface },
 }));

@@ -21,6 +21,14 @@ export function ZoomablePhoto({ uri, label, onError }: ZoomablePhotoProps): Reac
   const photo = photoSize ?? frame;
   const zoom = useSharedValue(NO_ZOOM);
 
+  function measurePhoto(): void {
+    Image.getSize(
+      uri,
+      (width, height) => setPhotoSize({ width, height }),
+      () => setPhotoSize(null),
+    );
+  }
+
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX: x, focalY: y }) => {
     const scaled = scaleAround(zoom.value, zoom.value.scale * scaleChange, { x, y }, frame);
     zoom.set(constrainZoom(scaled, photo, frame));
@@ -60,7 +68,7 @@ export function ZoomablePhoto({ uri, label, onError }: ZoomablePhotoProps): Reac
             resizeMode="contain"
             // Android otherwise decodes a local file at the size of the view, which blurs the zoom.
             resizeMethod="scale"
-            onLoad={() => Image.getSize(uri, (width, height) => setPhotoSize({ width, height }))}
+            onLoad={measurePhoto}
             onError={onError}
             style={StyleSheet.absoluteFill}
           />

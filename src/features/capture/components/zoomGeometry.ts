@@ -15,7 +15,7 @@ export type Zoom = {
   scale: number;
 };
 
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 function clamp(value: number, min: number, max: number): number {

@@ -16,6 +16,8 @@ export interface CameraControls {
   getCamera: () => CameraHandle;
   toggleFlash: () => void;
   flip: () => void;
+  /** For a viewfinder that unmounts: the next one has to become ready again. */
+  clearCapabilities: () => void;
   restart: () => void;
 }
 
@@ -28,6 +30,7 @@ export function useCameraControls(mode: CameraViewProps['mode']): CameraControls
   const [capabilities, setCapabilities] = useState<CameraCapabilities | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const onError = useCallback(() => setHasFailed(true), []);
+  const clearCapabilities = useCallback(() => setCapabilities(null), []);
 
   return {
     viewProps: {
@@ -49,9 +52,7 @@ export function useCameraControls(mode: CameraViewProps['mode']): CameraControls
     },
     toggleFlash: () => setIsFlashOn(!isFlashOn),
     flip: () => setPosition(position === 'back' ? 'front' : 'back'),
-    restart() {
-      setCapabilities(null);
-      setHasFailed(false);
-    },
+    clearCapabilities,
+    restart: () => setHasFailed(false),
   };
 }

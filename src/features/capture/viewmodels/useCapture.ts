@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attachMedia, removeTemporaryFiles } from '../../../data/media/attachMedia';
@@ -6,6 +7,7 @@ import { getMediaFailure } from '../../../data/media/MediaError';
 import type { MediaKind } from '../../../domain/media';
 import { useServices, useShopStore } from '../../../shared/contexts';
 import { useWakeLock } from '../../../shared/hooks/useWakeLock';
+import { stopPlayback } from '../../../shared/media/playback/useExclusivePlayback';
 import { useRootNavigation, useRouteParams } from '../../../shared/routes';
 import { useCaptureDirectory } from './useCaptureDirectory';
 
@@ -40,6 +42,7 @@ export function useCapture(kind: MediaKind): Capture {
   const store = useShopStore();
   const services = useServices();
   const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
   const location = useRouteParams<'PhotoCapture' | 'VideoCapture' | 'VoiceCapture'>();
   const createDirectory = useCaptureDirectory();
   const [source, setSource] = useState<MediaSource | null>(null);
@@ -53,10 +56,10 @@ export function useCapture(kind: MediaKind): Capture {
 
   useEffect(() => () => saveControllerRef.current?.abort(), []);
   useEffect(() => {
-    if (isSaved) {
+    if (isSaved && isFocused) {
       navigation.goBack();
     }
-  }, [isSaved, navigation]);
+  }, [isFocused, isSaved, navigation]);
 
   async function start(task: CaptureTask): Promise<void> {
     if (isCapturingRef.current) {
@@ -83,6 +86,7 @@ export function useCapture(kind: MediaKind): Capture {
     }
     const controller = new AbortController();
     saveControllerRef.current = controller;
+    stopPlayback();
     setFailureMessage(null);
     setSaveFraction(0);
     try {

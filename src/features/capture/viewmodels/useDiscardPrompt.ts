@@ -16,13 +16,18 @@ export function useDiscardPrompt(capture: Capture, stopRecording?: () => void): 
   const [pendingAction, setPendingAction] = useState<DiscardPrompt['pendingAction']>(null);
   const hasUnkeptCapture = !capture.isSaved && (capture.isCapturing || capture.source !== null);
 
+  // The recording failed or the save finished while the prompt was open.
+  if (pendingAction && !hasUnkeptCapture) {
+    setPendingAction(null);
+  }
+
   usePreventRemove(hasUnkeptCapture, ({ data }) => {
     stopRecording?.();
     setPendingAction({ run: () => navigation.dispatch(data.action) });
   });
 
   return {
-    pendingAction: hasUnkeptCapture ? pendingAction : null,
+    pendingAction,
     // A photo takes a second to take again; a recording can take minutes.
     retake: () =>
       capture.kind === 'photo' ? capture.discard() : setPendingAction({ run: capture.discard }),

@@ -43,6 +43,7 @@ export function useRecording(
       );
       return () => {
         clearInterval(timer);
+        // Android's camera needs a stop even after a recording that the system has ended.
         stopController.abort();
       };
     }

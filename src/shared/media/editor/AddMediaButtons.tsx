@@ -53,7 +53,7 @@ export function AddMediaButtons({
           style={[styles.button, isDisabled && styles.disabled]}
         >
           <Icon name={action.icon} color={disabledColor ?? palette.tones.accent.foreground} />
-          <Typography variant="caption" color={disabledColor} isCentered>
+          <Typography variant="caption" color={disabledColor} isCentered style={styles.label}>
             {t(`media.${action.name}`)}
           </Typography>
         </Touchable>
@@ -75,5 +75,7 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  // Narrow enough that every label takes two lines.
+  label: { maxWidth: 64 },
   disabled: { backgroundColor: palette.surfaceAlt },
 }));

@@ -37,7 +37,7 @@ export function GalleryImportStatus({
           <Typography variant="chip">{label}</Typography>
           <ProgressBar label={label} fraction={progress?.fraction ?? 0} />
         </View>
-        <Button variant="plain" label={t('common.cancel')} onPress={cancel} />
+        {progress && <Button variant="plain" label={t('common.cancel')} onPress={cancel} />}
       </Panel>
     );
   }

@@ -5,6 +5,10 @@ import { useIsForeground } from '../../hooks/useIsForeground';
 
 const activePlayerIdStore = createStore<string | null>(() => null);
 
+export function stopPlayback(): void {
+  activePlayerIdStore.setState(null, true);
+}
+
 interface ExclusivePlayback {
   isActive: boolean;
   activate: () => void;
