@@ -1,4 +1,4 @@
-import { compareBySortIndex } from '../domain/collections';
+import { compareBySortIndex, groupBy } from '../domain/collections';
 import type { Procedure } from '../domain/records';
 import { getContent, type ShopState } from '../domain/shopState';
 
@@ -34,6 +34,17 @@ function findInsertionIndex(
   return lowIndex;
 }
 
+function insertProcedureIds(ids: string[], procedures: Procedure[], state: ShopState): void {
+  // Every category is empty at startup, where one sort is cheaper than a search per record.
+  if (ids.length === 0) {
+    procedures.sort(compareBySortIndex).forEach(({ id }) => ids.push(id));
+    return;
+  }
+  for (const procedure of procedures) {
+    ids.splice(findInsertionIndex(ids, procedure, state), 0, procedure.id);
+  }
+}
+
 /**
  * Applies `moves` to `order`, copying only the categories that they touch.
  * `state.contentByProcedureId` must already hold the moved records.
@@ -61,12 +72,10 @@ export function moveProcedureIds(
       ids.splice(ids.indexOf(previous.id), 1);
     }
   }
-  for (const { next } of effectiveMoves) {
-    if (next) {
-      const ids = getMutableIds(next.categoryId);
-      ids.splice(findInsertionIndex(ids, next, state), 0, next.id);
-    }
-  }
+  const insertedProcedures = effectiveMoves.flatMap(({ next }) => next ?? []);
+  groupBy(insertedProcedures, ({ categoryId }) => categoryId).forEach((procedures, categoryId) => {
+    insertProcedureIds(getMutableIds(categoryId), procedures, state);
+  });
 
   const nextOrder = new Map(order);
   copiedIdsByCategoryId.forEach((ids, categoryId) => nextOrder.set(categoryId, ids));
