@@ -102,6 +102,28 @@ test('a card far down a long list is dropped where it was released', async ({ pa
   await expect(getButton(page, 'Station 4, 11 procedures')).toBeVisible();
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger drags a lifted card instead of scrolling', async ({ page }) => {
+    await openApp(page, 'sample');
+    const session = await page.context().newCDPSession(page);
+    const touchAt = (type: 'touchStart' | 'touchMove', y: number) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: 195, y }] });
+    const startY = (await getCard(page, 'Clean the espresso machine').boundingBox())!.y + 40;
+
+    await touchAt('touchStart', startY);
+    await expect(page.getByTestId('drag-list')).toHaveCSS('overflow-y', 'hidden');
+    for (let distance = 10; distance <= 130; distance += 10) {
+      await touchAt('touchMove', startY - distance);
+    }
+    await waitForStableLayout(page);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect(getCards(page).first()).toHaveText(/Clean the espresso machine/);
+  });
+});
+
 test('holding a card at the bottom edge scrolls the list', async ({ page }) => {
   await openApp(page, 'sample=100');
   await liftCard(page, getCards(page).first());

@@ -11,6 +11,8 @@ import { createStyleHook, SPACING } from '../../../shared/theme';
 import { type CardCommandOptions, useCardCommands } from '../viewmodels/useCardCommands';
 
 const LONG_PRESS_DELAY_MS = 300;
+/** Keeps a card short enough to drag. A search shows every label, since any may be the match. */
+const MAX_VISIBLE_LABEL_COUNT = 4;
 
 interface CardProps extends CardCommandOptions {
   isLifted: boolean;
@@ -35,7 +37,7 @@ function StoredCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { procedure } = content;
-  const { canReorder, actions, showSheet } = options;
+  const { isSearching, actions, showSheet } = options;
   const commands = useCardCommands(procedure, options);
 
   return (
@@ -45,7 +47,14 @@ function StoredCard({
       leadingPills={
         isDraft(content) && <Pill tone="accent" icon="edit-3" label={t('common.draft.badge')} />
       }
-      trailingPills={procedure.labels.length > 0 && <LabelPills labels={procedure.labels} />}
+      trailingPills={
+        procedure.labels.length > 0 && (
+          <LabelPills
+            labels={procedure.labels}
+            maxCount={isSearching ? undefined : MAX_VISIBLE_LABEL_COUNT}
+          />
+        )
+      }
       action={
         <IconButton
           variant="plain"
@@ -57,7 +66,7 @@ function StoredCard({
       }
       onPress={() => actions.openProcedure(procedure.id)}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      onLongPress={canReorder ? onLift : undefined}
+      onLongPress={isSearching ? undefined : onLift}
       accessibilityActions={commands.map(({ label }) => ({ name: label, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         commands.find(({ label }) => label === nativeEvent.actionName)?.onPress()

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DragEndParams, RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { BackupReminder } from '../../../shared/backup/BackupReminder';
@@ -18,6 +18,7 @@ const WINDOW_SIZE = 5;
 interface LibraryListProps {
   /** Starts with a header. */
   rows: LibraryRow[];
+  query: string;
   isSearching: boolean;
   footer?: ReactElement;
   actions: LibraryActions;
@@ -27,6 +28,7 @@ interface LibraryListProps {
 
 export function LibraryList({
   rows,
+  query,
   isSearching,
   footer,
   actions,
@@ -36,7 +38,7 @@ export function LibraryList({
   const listRef = useRef<FlatList<LibraryRow>>(null);
   const [isDragging, setIsDragging] = useState(false);
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [isSearching]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   // The first header is not a row of the list, so that no card can be dropped above it.
   const firstHeader = rows[0]!;
@@ -48,7 +50,7 @@ export function LibraryList({
         return (
           <LibraryCard
             procedureId={row}
-            canReorder={!isSearching}
+            isSearching={isSearching}
             isLifted={isActive}
             onLift={drag}
             actions={actions}
@@ -76,9 +78,8 @@ export function LibraryList({
 
   function dropCard({ data, from, to }: DragEndParams<LibraryRow>): void {
     setIsDragging(false);
-    const row = data[to];
-    if (from !== to && row && isCardRow(row)) {
-      actions.moveProcedure(getDropPosition([firstHeader, ...data], row));
+    if (from !== to) {
+      actions.moveProcedure(getDropPosition([firstHeader, ...data], to + 1));
     }
   }
 
@@ -101,6 +102,7 @@ export function LibraryList({
       ListFooterComponent={footer}
       windowSize={WINDOW_SIZE}
       contentContainerStyle={styles.content}
+      onScrollBeginDrag={Keyboard.dismiss}
       onDragBegin={() => setIsDragging(true)}
       onDragEnd={dropCard}
     />
@@ -108,6 +110,6 @@ export function LibraryList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 6, paddingBottom: SPACING.md },
+  content: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   reminder: { marginHorizontal: SPACING.lg },
 });

@@ -44,6 +44,7 @@ export function LibraryScreen(): ReactElement {
     return (
       <LibraryList
         rows={library.rows}
+        query={query}
         isSearching={isSearching}
         footer={hasProcedures ? undefined : <EmptyLibrary actions={actions} />}
         actions={actions}
@@ -69,7 +70,7 @@ export function LibraryScreen(): ReactElement {
       {sheet && (
         <LibrarySheets
           sheet={sheet}
-          canReorder={!isSearching}
+          isSearching={isSearching}
           actions={actions}
           showSheet={showSheet}
           onClose={library.closeSheet}

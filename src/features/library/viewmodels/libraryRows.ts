@@ -27,6 +27,11 @@ export function getRowKey(row: LibraryRow): string {
   return isCardRow(row) ? row : `${row.kind}:${getCategoryId(row)}`;
 }
 
+/** `concat` copies whole arrays natively, where `flat` and a spread visit each row. */
+function concatRows(rowLists: (readonly LibraryRow[])[]): LibraryRow[] {
+  return ([] as LibraryRow[]).concat(...rowLists);
+}
+
 function buildSectionRows(
   category: Category | null,
   procedureIds: readonly string[],
@@ -39,12 +44,7 @@ function buildSectionRows(
   }
   return procedureCount === 0
     ? [header, { ...header, kind: 'placeholder' }]
-    : [header, ...procedureIds];
-}
-
-/** `concat` copies whole arrays natively, where `flat` visits each row. */
-function joinSections(sections: LibraryRow[][]): LibraryRow[] {
-  return ([] as LibraryRow[]).concat(...sections);
+    : concatRows([[header], procedureIds]);
 }
 
 /** Every category with its cards, and Uncategorized last. */
@@ -53,7 +53,7 @@ export function buildLibraryRows(
   order: ShopState['procedureIdsByCategoryId'],
   collapsedCategoryIds: ReadonlySet<string | null>,
 ): LibraryRow[] {
-  return joinSections(
+  return concatRows(
     [...categories, null].map((category) => {
       const categoryId = getCategoryId({ category });
       const procedureIds = order.get(categoryId) ?? [];
@@ -69,7 +69,7 @@ export function buildSearchRows(state: ShopState, normalizedQuery: string): Libr
     return content !== undefined && getSearchText(content.procedure).includes(normalizedQuery);
   }
 
-  return joinSections(
+  return concatRows(
     [...state.categories, null].map((category) => {
       const procedureIds = state.procedureIdsByCategoryId.get(getCategoryId({ category })) ?? [];
       const matchingIds = procedureIds.filter(isMatch);
@@ -78,17 +78,14 @@ export function buildSearchRows(state: ShopState, normalizedQuery: string): Libr
   );
 }
 
-/** The position of the card `procedureId` in `rows`: its category is the header above it. */
-export function getDropPosition(
-  rows: readonly LibraryRow[],
-  procedureId: string,
-): ProcedurePosition {
-  const cardIndex = rows.indexOf(procedureId);
+/** The position of the card at `cardIndex` in `rows`: its category is the header above it. */
+export function getDropPosition(rows: readonly LibraryRow[], cardIndex: number): ProcedurePosition {
+  const procedureId = getRowKey(rows[cardIndex]!);
   for (let rowIndex = cardIndex - 1; rowIndex >= 0; rowIndex--) {
     const row = rows[rowIndex]!;
     if (!isCardRow(row)) {
       return { procedureId, categoryId: getCategoryId(row), index: cardIndex - rowIndex - 1 };
     }
   }
-  throw new RangeError(`rows has no header above procedureId ${procedureId}`);
+  throw new RangeError(`rows has no header above cardIndex ${cardIndex}`);
 }

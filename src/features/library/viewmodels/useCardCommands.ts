@@ -8,8 +8,8 @@ import type { LibraryActions } from './useLibraryActions';
 import type { ShowSheet } from './useLibraryViewModel';
 
 export interface CardCommandOptions {
-  /** False while searching, when a card's neighbours may be hidden. */
-  canReorder: boolean;
+  /** A search may hide a card's neighbours, so it turns reordering off. */
+  isSearching: boolean;
   actions: LibraryActions;
   showSheet: ShowSheet;
 }
@@ -17,7 +17,7 @@ export interface CardCommandOptions {
 /** The entries of a card's menu, which are also its accessibility actions. */
 export function useCardCommands(
   procedure: Procedure,
-  { canReorder, actions, showSheet }: CardCommandOptions,
+  { isSearching, actions, showSheet }: CardCommandOptions,
 ): MenuItem[] {
   const { t } = useTranslation();
   const store = useShopStore();
@@ -41,9 +41,9 @@ export function useCardCommands(
       label: t('library.moveTo'),
       onPress: () => showSheet({ kind: 'moveToCategory', procedureId }),
     },
-    canReorder &&
+    !isSearching &&
       !isFirst && { icon: 'arrow-up', label: t('common.moveUp'), onPress: () => moveBy(-1) },
-    canReorder &&
+    !isSearching &&
       !isLast && { icon: 'arrow-down', label: t('common.moveDown'), onPress: () => moveBy(1) },
     {
       icon: 'trash-2',
