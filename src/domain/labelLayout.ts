@@ -17,6 +17,12 @@ export const LABEL_EM = {
 export const LABEL_LINE_HEIGHT = 1.3;
 export const LABEL_SPACING_MM = 2;
 
+/** The note's padding and border on two opposite sides. */
+const NOTE_FRAME_EM = 2 * (LABEL_EM.notePadding + LABEL_EM.noteBorder);
+/** The part of a label's width that the note's text cannot use. */
+const NOTE_INSET_EM =
+  2 * LABEL_EM.padding + NOTE_FRAME_EM + LABEL_EM.noteIcon + LABEL_EM.notePadding;
+
 const FONT_SIZE_TO_CODE_SIZE_RATIO = 0.052;
 const MIN_PREFERRED_FONT_SIZE_MM = 2.6;
 /** Android's WebView draws no text smaller than 8 CSS pixels (2.1 mm). */
@@ -35,26 +41,26 @@ export interface LabelLayout extends PrintLabel {
 }
 
 function estimateHeightMm(layout: LabelLayout): number {
-  const { padding, gap, notePadding, noteBorder, noteIcon } = LABEL_EM;
-  const textWidthEm = layout.widthMm / layout.fontSizeMm - 2 * padding;
-  const noteInsetEm = 2 * (notePadding + noteBorder);
+  const { padding, gap } = LABEL_EM;
+  const labelWidthEm = layout.widthMm / layout.fontSizeMm;
+  const textWidthEm = labelWidthEm - 2 * padding;
   const estimateTextHeightEm = (text: string, fontSizeEm: number, widthEm: number): number =>
     estimateLineCount(text, widthEm / fontSizeEm) * fontSizeEm * LABEL_LINE_HEIGHT;
 
   const textHeightEm =
     estimateTextHeightEm(layout.procedureTitle, LABEL_EM.procedureTitle, textWidthEm) +
     estimateTextHeightEm(layout.stepTitle, LABEL_EM.stepTitle, textWidthEm) +
-    estimateTextHeightEm(layout.note, 1, textWidthEm - noteInsetEm - noteIcon - notePadding) +
+    estimateTextHeightEm(layout.note, 1, labelWidthEm - NOTE_INSET_EM) +
     estimateTextHeightEm(layout.footer, LABEL_EM.footer, textWidthEm);
-  return layout.codeSizeMm + (textHeightEm + noteInsetEm + 2 * gap + padding) * layout.fontSizeMm;
+  return layout.codeSizeMm + (textHeightEm + NOTE_FRAME_EM + 2 * gap + padding) * layout.fontSizeMm;
 }
 
 /** The code's width, or more where the text would otherwise form a column taller than wide. */
 function getPreferredWidthMm(label: PrintLabel, codeSizeMm: number, fontSizeMm: number): number {
   const textWidthEm = estimateTextWidthEm(label.procedureTitle + label.stepTitle + label.note);
-  const squareSideMm = Math.sqrt(textWidthEm * LABEL_LINE_HEIGHT) * fontSizeMm;
-  const roundedSideMm = Math.ceil(squareSideMm / WIDTH_INCREMENT_MM) * WIDTH_INCREMENT_MM;
-  return Math.min(Math.max(codeSizeMm, roundedSideMm), MAX_WIDTH_MM);
+  const widthMm = (Math.sqrt(textWidthEm * LABEL_LINE_HEIGHT) + NOTE_INSET_EM) * fontSizeMm;
+  const roundedWidthMm = Math.ceil(widthMm / WIDTH_INCREMENT_MM) * WIDTH_INCREMENT_MM;
+  return Math.min(Math.max(codeSizeMm, roundedWidthMm), MAX_WIDTH_MM);
 }
 
 /**
