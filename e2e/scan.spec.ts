@@ -12,6 +12,7 @@ import {
   openTab,
   test,
 } from './support/test';
+import { getReceiveButton, openOtherPhone, pairPhones } from './support/transfer';
 
 const { t } = createI18n('en');
 const STEP_TITLE = 'Drop it in the safe';
@@ -87,4 +88,18 @@ test('a link during an edit keeps text that is too long to save', async ({ page 
   await getButton(page, 'Back').click();
 
   await expect(getField(page, 'Title')).toHaveValue(unsavedTitle);
+});
+
+test('a link during a transfer does not interrupt it', async ({ page: sender }) => {
+  const url = await readPrintedStepCode(sender);
+  await openApp(sender);
+  const receiver = await openOtherPhone(sender);
+  await pairPhones(sender, receiver, t);
+
+  await sendLink(sender, url);
+  await expectViewerAtStep(sender);
+  await getReceiveButton(receiver, t).click();
+  await getButton(sender, 'Back').click();
+
+  await expect(getHeading(sender, 'Shared')).toBeVisible();
 });

@@ -21,6 +21,8 @@ async function launchApp(initialUrl: string | null = null) {
   };
 }
 
+jest.useFakeTimers();
+
 test('a link that launches the app opens its procedure', async () => {
   await launchApp(fridgeUrl);
 

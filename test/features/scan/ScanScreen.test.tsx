@@ -25,6 +25,8 @@ function setAppState(state: AppStateStatus) {
   return act(async () => calls.forEach(([, listener]) => listener(state)));
 }
 
+jest.useFakeTimers();
+
 afterEach(() => {
   AppState.currentState = 'active';
 });
