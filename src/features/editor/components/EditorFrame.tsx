@@ -8,11 +8,11 @@ import { Notice } from '../../../shared/components/Notice';
 import { Pill } from '../../../shared/components/Pill';
 import { ScreenFrame } from '../../../shared/components/ScreenFrame';
 import { ConfirmSheet } from '../../../shared/components/sheets/ConfirmSheet';
-import { getSaveErrorMessage } from '../../../shared/i18n/displayText';
+import { getSaveErrorMessage, joinDetails } from '../../../shared/i18n/displayText';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../shared/theme';
 import type { EditorExit } from '../viewmodels/useEditorExit';
 
-/** The header width, at normal text size, that holds a title, the status pill and a button. */
+/** Below this width, at normal text size, the status moves from its pill to the subtitle. */
 const MIN_FULL_HEADER_WIDTH = 360;
 
 const STATUS_APPEARANCE = {
@@ -49,7 +49,6 @@ export function EditorFrame({
   const { labelKey, icon, tone } = STATUS_APPEARANCE[exit.saveStatus];
   const statusLabel = isStored || exit.saveStatus !== 'saved' ? t(labelKey) : undefined;
   const isNarrow = width < MIN_FULL_HEADER_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE);
-  const isStatusInSubtitle = isNarrow && menuButton !== undefined;
   const failureMessage = exit.saveStatus === 'failed' && getSaveErrorMessage(t, exit.saveError);
 
   useEffect(() => {
@@ -62,13 +61,11 @@ export function EditorFrame({
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <BarHeader
         title={title}
-        subtitle={isStatusInSubtitle ? statusLabel : subtitle}
+        subtitle={joinDetails([isNarrow && statusLabel, subtitle])}
         onDismiss={exit.goBack}
         actions={
           <>
-            {statusLabel && !isStatusInSubtitle && (
-              <Pill label={statusLabel} icon={icon} tone={tone} />
-            )}
+            {statusLabel && !isNarrow && <Pill label={statusLabel} icon={icon} tone={tone} />}
             {menuButton}
           </>
         }

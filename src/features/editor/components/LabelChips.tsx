@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { listLabelSuggestions } from '../../../domain/labelSuggestions';
 import { MAX_LABEL_COUNT, MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { Chip } from '../../../shared/components/Chip';
@@ -9,6 +9,7 @@ import { BottomSheet } from '../../../shared/components/sheets/BottomSheet';
 import { Typography } from '../../../shared/components/Typography';
 import { useShopStore } from '../../../shared/contexts';
 import { SPACING } from '../../../shared/theme';
+import { useDoubleTapFilter } from '../viewmodels/useDoubleTapFilter';
 
 interface LabelChipsProps {
   labels: string[];
@@ -19,6 +20,11 @@ interface LabelChipsProps {
 export function LabelChips({ labels, onChange }: LabelChipsProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const filterDoubleTap = useDoubleTapFilter();
+
+  function removeLabel(removedLabel: string): void {
+    filterDoubleTap(() => onChange(labels.filter((label) => label !== removedLabel)));
+  }
 
   return (
     <>
@@ -28,7 +34,7 @@ export function LabelChips({ labels, onChange }: LabelChipsProps): ReactElement 
           label={label}
           trailingIcon="x"
           aria-label={t('editor.label.remove', { label })}
-          onPress={() => onChange(labels.filter((otherLabel) => otherLabel !== label))}
+          onPress={() => removeLabel(label)}
         />
       ))}
       {labels.length < MAX_LABEL_COUNT ? (
@@ -75,7 +81,14 @@ function LabelSheet({ labels, onAdd, onClose }: LabelSheetProps): ReactElement {
           <Typography variant="caption" isSecondary>
             {t('editor.label.suggestions')}
           </Typography>
-          <View style={styles.suggestions}>
+          {/* One line, so that the field and its buttons still fit above the keyboard. */}
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.suggestions}
+            contentContainerStyle={styles.suggestionsContent}
+          >
             {suggestions.map((label) => (
               <Chip
                 key={label}
@@ -88,7 +101,7 @@ function LabelSheet({ labels, onAdd, onClose }: LabelSheetProps): ReactElement {
                 }}
               />
             ))}
-          </View>
+          </ScrollView>
         </>
       )}
       <NameForm
@@ -107,10 +120,9 @@ function LabelSheet({ labels, onAdd, onClose }: LabelSheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   suggestions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
+    marginHorizontal: -SPACING.lg,
     marginTop: 2,
     marginBottom: SPACING.sm,
   },
+  suggestionsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

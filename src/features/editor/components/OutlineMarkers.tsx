@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { CappedTextView } from '../../../shared/components/CappedTextView';
 import { Pill, PillRow } from '../../../shared/components/Pill';
 import { NoteMarkerPill } from '../../../shared/procedures/NotePills';
 import type { OutlineEntry } from '../services/listOutlineItems';
@@ -20,7 +21,7 @@ export function OutlineMarkers({ entry }: { entry: OutlineEntry }): ReactElement
   }
 
   return (
-    <View style={styles.markers}>
+    <CappedTextView style={styles.markers}>
       <PillRow>
         {entry.isHighlighted && <NoteMarkerPill />}
         {mediaMarkers.map(({ countField, icon }) => (
@@ -35,7 +36,7 @@ export function OutlineMarkers({ entry }: { entry: OutlineEntry }): ReactElement
           <Pill tone="danger" icon="alert-circle" label={t('editor.outline.incomplete')} />
         )}
       </PillRow>
-    </View>
+    </CappedTextView>
   );
 }
 

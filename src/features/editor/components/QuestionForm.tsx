@@ -15,6 +15,7 @@ import { Typography } from '../../../shared/components/Typography';
 import { SPACING } from '../../../shared/theme';
 import type { Autosave } from '../services/Autosave';
 import { useAutosaveFields } from '../viewmodels/useAutosave';
+import { useDoubleTapFilter } from '../viewmodels/useDoubleTapFilter';
 import type { FieldEvents } from '../viewmodels/useFieldScroll';
 import { OptionRow } from './OptionRow';
 
@@ -31,6 +32,7 @@ export function QuestionForm({ autosave, fieldEvents, isNew }: QuestionFormProps
     Array.from({ length: MAX_OPTION_COUNT }, () => createRef<TextInput>()),
   );
   const [wasOptionAdded, setWasOptionAdded] = useState(false);
+  const filterDoubleTap = useDoubleTapFilter();
   const optionCount = fields.options.length;
 
   return (
@@ -68,7 +70,7 @@ export function QuestionForm({ autosave, fieldEvents, isNew }: QuestionFormProps
           onMarkCorrect={() => autosave.updateAndFlush({ correctOptionKey: key })}
           onRemove={
             optionCount > MIN_OPTION_COUNT
-              ? () => autosave.updateAndFlush(removeOption(fields, key))
+              ? () => filterDoubleTap(() => autosave.updateAndFlush(removeOption(fields, key)))
               : undefined
           }
           {...fieldEvents}

@@ -24,11 +24,11 @@ interface StepEditorProps {
 function StepEditor({ location, onOpenStep }: StepEditorProps): ReactElement {
   const { t } = useTranslation();
   const viewModel = useStepEditorViewModel(location, onOpenStep);
-  const { autosave, exit, isStored, stepCount } = viewModel;
+  const { autosave, exit, isStored, stepIndex, stepCount } = viewModel;
 
   return (
     <EditorFrame
-      title={t('common.stepPosition', { number: location.stepIndex + 1, total: stepCount })}
+      title={t('common.stepPosition', { number: stepIndex + 1, total: stepCount })}
       subtitle={viewModel.procedureTitle}
       isStored={isStored}
       exit={exit}
@@ -53,7 +53,7 @@ function StepEditor({ location, onOpenStep }: StepEditorProps): ReactElement {
       </FormScrollBody>
       {viewModel.isDeletePromptOpen && (
         <DeleteStepSheet
-          stepIndex={location.stepIndex}
+          stepIndex={stepIndex}
           fields={autosave.getFields()}
           mediaCount={viewModel.mediaCount}
           onConfirm={viewModel.confirmDelete}

@@ -25,6 +25,7 @@ interface StepEditorViewModel {
   exit: EditorExit;
   procedureTitle: string | undefined;
   isStored: boolean;
+  stepIndex: number;
   /** Includes this step, stored or not. */
   stepCount: number;
   mediaCount: number;
@@ -39,7 +40,7 @@ export function useStepEditorViewModel(
   location: StepLocation,
   openStep: (location: StepLocation) => void,
 ): StepEditorViewModel {
-  const { procedureId, stepId, stepIndex } = location;
+  const { procedureId, stepId } = location;
   const { t } = useTranslation();
   const store = useShopStore();
   const showToast = useToast();
@@ -65,8 +66,9 @@ export function useStepEditorViewModel(
 
   function openNextStep(): void {
     const latestContent = store.getState().contentByProcedureId.get(procedureId);
-    const nextIndex = findStep(latestContent, stepId) ? stepIndex + 1 : stepIndex;
-    openStep({ procedureId, stepId: store.createId(), stepIndex: nextIndex });
+    const storedStep = findStep(latestContent, stepId);
+    const stepIndex = storedStep ? storedStep.index + 1 : location.stepIndex;
+    openStep({ procedureId, stepId: store.createId(), stepIndex });
   }
 
   function confirmDelete(): void {
@@ -81,6 +83,7 @@ export function useStepEditorViewModel(
     exit,
     procedureTitle: content?.procedure.title,
     isStored: step !== undefined,
+    stepIndex: step?.index ?? location.stepIndex,
     stepCount: (content?.steps.length ?? 0) + (step ? 0 : 1),
     mediaCount,
     isDeletePromptOpen,
