@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import type { IconName } from '../../../shared/components/Icon';
+import { Notice } from '../../../shared/components/Notice';
 import { ImportSummaryList } from '../../../shared/importing/ImportSummaryList';
 import type { StagedBackup } from '../services/stageBackup';
 import type { FailureReason } from '../viewmodels/failureReason';
@@ -22,7 +23,7 @@ const ICON_BY_FAILURE_REASON: Record<FailureReason, IconName> = {
 interface RestorePhaseViewProps {
   header: ReactNode;
   flow: RestoreFlow;
-  /** Begins every failure's message by saying what became of the phone's data. */
+  /** Says, under every failure, what became of the phone's data. */
   failureAssurance: string;
   renderChoice: (backup: StagedBackup) => ReactElement;
   onDone: () => void;
@@ -89,11 +90,13 @@ export function RestorePhaseView({
           icon={ICON_BY_FAILURE_REASON[state.reason]}
           tone="danger"
           title={t(`backup.restore.failure.${state.reason}.title`)}
-          message={`${failureAssurance} ${t(`backup.restore.failure.${state.reason}.message`)}`}
+          message={t(`backup.restore.failure.${state.reason}.message`)}
           footer={
             <Button icon="folder" label={t('backup.restore.chooseFile')} onPress={chooseFile} />
           }
-        />
+        >
+          <Notice icon="shield" tone="success" message={failureAssurance} />
+        </StatusView>
       );
   }
 }
