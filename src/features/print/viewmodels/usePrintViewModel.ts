@@ -76,9 +76,9 @@ export function usePrintViewModel(
     layouts,
     draftReason: getDraftReason(content),
     isPrinting,
-    printLabels: () =>
-      startPrinting(() =>
-        createPrintJob(layouts, { title: content.procedure.title, language, paperName }),
-      ),
+    printLabels() {
+      const options = { title: content.procedure.title, language, paperName };
+      void startPrinting(() => createPrintJob(layouts, options));
+    },
   };
 }
