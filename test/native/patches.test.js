@@ -43,6 +43,12 @@ describe('react-native-tcp-socket', () => {
     expect(socket.bytesRead).toBe(expectedByteCount);
   });
 
+  test('does not scan written base64 in JavaScript', () => {
+    expect(readText('node_modules/react-native-tcp-socket/src/Socket.js')).not.toContain(
+      'BASE64_REGEX',
+    );
+  });
+
   test('still decodes data for another encoding', () => {
     socket.setEncoding('utf8');
 
