@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { getCard } from '../support/library';
 import type { Scene } from '../support/scene';
 import { getButton, getField, getHeading, openTab } from '../support/test';
 import {
@@ -28,6 +29,18 @@ async function openSwitchSheet(page: Page, t: TFunction) {
 async function openAddLearnerSheet(page: Page, t: TFunction) {
   await openTrainingTab(page, t);
   await getButton(page, t('common.newLearner')).click();
+}
+
+/** Leaves the sample shop with learners but no current one, on the Training tab. */
+async function deleteCurrentLearner(page: Page, t: TFunction) {
+  await openSwitchSheet(page, t);
+  await getButton(page, t('training.learner.manage')).click();
+  await getButton(page, /^Sam/).click();
+  await getButton(page, t('common.more')).click();
+  await getButton(page, t('learners.delete.action')).click();
+  await getButton(page, t('common.delete')).click();
+  await getButton(page, /^Linh/).waitFor();
+  await getButton(page, t('common.back')).click();
 }
 
 async function openTrainingResult(page: Page, t: TFunction) {
@@ -73,6 +86,17 @@ export const trainingScenes: Scene[] = [
   { name: 'training-no-learner', open: openTrainingTab },
   { name: 'training-add-learner', open: openAddLearnerSheet },
   { name: 'training-switch-learner', query: 'sample', open: openSwitchSheet },
+  { name: 'training-pick-learner', query: 'sample', open: deleteCurrentLearner },
+  {
+    name: 'training-session-pick-learner',
+    query: 'sample',
+    async open(page, t) {
+      await deleteCurrentLearner(page, t);
+      await openTab(page, t('common.tabs.library'));
+      await getCard(page, REGISTER_TITLE).click();
+      await getButton(page, t('viewer.train')).click();
+    },
+  },
   {
     name: 'training-no-procedure',
     async open(page, t) {
