@@ -2,7 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../support/renderApp';
 import { parseSections } from './backupFrames';
 import { buildSmallShop } from './backupSupport';
-import { findHeading, openSettingsRow, pressButton, stallHashing } from './screenSupport';
+import {
+  findEnabledButton,
+  findHeading,
+  openSettingsRow,
+  pressButton,
+  stallHashing,
+} from './screenSupport';
 
 async function openBackupScreen(fixture: Parameters<typeof renderApp>[0] = buildSmallShop()) {
   const app = await renderApp(fixture);
@@ -74,7 +80,7 @@ test('a full disk has its own message', async () => {
 
 test('a double tap makes one backup', async () => {
   const { services } = await openBackupScreen();
-  const button = screen.getByRole('button', { name: 'Save to a folder' });
+  const button = await findEnabledButton('Save to a folder');
 
   await act(async () => {
     fireEvent.press(button);

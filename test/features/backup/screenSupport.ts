@@ -1,10 +1,17 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen, type userEvent, waitFor } from '@testing-library/react-native';
 import type { createFakeServices } from '../../support/createFakeServices';
 
-export type User = ReturnType<typeof userEvent.setup>;
+type User = ReturnType<typeof userEvent.setup>;
+
+/** A phase's buttons ignore touches for a moment after they appear. */
+export async function findEnabledButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await waitFor(() => expect(button).toBeEnabled());
+  return button;
+}
 
 export async function pressButton(user: User, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
+  await user.press(await findEnabledButton(name));
 }
 
 export async function openSettingsRow(user: User, name: RegExp) {

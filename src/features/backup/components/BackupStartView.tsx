@@ -7,6 +7,7 @@ import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { StatTiles } from '../../../shared/components/StatTiles';
 import { joinDetails } from '../../../shared/i18n/displayText';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { DoubleTapGuard } from '../../../shared/session/DoubleTapGuard';
 import type { BackupViewModel } from '../viewmodels/useBackupViewModel';
 import { SafekeepingRows } from './SafekeepingRows';
 
@@ -30,7 +31,7 @@ export function BackupStartView({
     label: t(`backup.totals.${name}`),
   }));
   const footer = (
-    <>
+    <DoubleTapGuard>
       <Button
         icon="folder"
         label={t('backup.export.save')}
@@ -42,7 +43,7 @@ export function BackupStartView({
         label={t('backup.export.share')}
         onPress={() => startBackup('shareSheet')}
       />
-    </>
+    </DoubleTapGuard>
   );
 
   return (

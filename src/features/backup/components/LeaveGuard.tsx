@@ -1,9 +1,8 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../shared/components/sheets/ConfirmSheet';
 import { useToast } from '../../../shared/components/ToastProvider';
-import { useRootNavigation } from '../../../shared/routes';
+import { useLeaveConfirmation } from '../../../shared/session/useLeaveConfirmation';
 
 interface LeaveGuardProps {
   title: string;
@@ -15,29 +14,25 @@ interface LeaveGuardProps {
 /** While it is mounted, leaving the screen asks first. */
 export function LeaveGuard({ title, message, isLocked }: LeaveGuardProps): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const showToast = useToast();
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  const leaveRequest = useLeaveConfirmation(true);
 
-  usePreventRemove(true, ({ data }) => {
-    if (isLocked) {
+  useEffect(() => {
+    if (leaveRequest && isLocked) {
+      leaveRequest.cancel();
       showToast(t('backup.leave.locked'));
-    } else {
-      setPendingAction(data.action);
     }
-  });
+  }, [isLocked, leaveRequest, showToast, t]);
 
-  return (
-    pendingAction && (
-      <ConfirmSheet
-        icon="x-octagon"
-        title={title}
-        message={message}
-        cancelLabel={t('backup.leave.stay')}
-        confirmLabel={t('backup.leave.stop')}
-        onConfirm={() => navigation.dispatch(pendingAction)}
-        onClose={() => setPendingAction(null)}
-      />
-    )
-  );
+  return leaveRequest && !isLocked ? (
+    <ConfirmSheet
+      icon="x-octagon"
+      title={title}
+      message={message}
+      cancelLabel={t('backup.leave.stay')}
+      confirmLabel={t('backup.leave.stop')}
+      onConfirm={leaveRequest.confirm}
+      onClose={leaveRequest.cancel}
+    />
+  ) : null;
 }

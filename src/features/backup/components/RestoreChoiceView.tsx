@@ -8,6 +8,7 @@ import { ScreenFrame, ScrollBody } from '../../../shared/components/ScreenFrame'
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { ConfirmSheet } from '../../../shared/components/sheets/ConfirmSheet';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { DoubleTapGuard } from '../../../shared/session/DoubleTapGuard';
 import type { StagedBackup } from '../services/stageBackup';
 import { BackupOverview } from './BackupOverview';
 
@@ -42,7 +43,7 @@ export function RestoreChoiceView({
   );
 
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame header={header} footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}>
       <ScrollBody>
         <BackupOverview backup={backup} phoneTotals={phoneTotals} />
         <SectionHeading title={t('backup.restore.choice')} />

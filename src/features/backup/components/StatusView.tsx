@@ -1,7 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ScreenFrame, ScrollBody } from '../../../shared/components/ScreenFrame';
 import { StatusMessage, type StatusMessageProps } from '../../../shared/components/StatusMessage';
+import { DoubleTapGuard } from '../../../shared/session/DoubleTapGuard';
+import { useAnnouncement } from '../../../shared/session/useAnnouncement';
 import { SPACING } from '../../../shared/theme';
 
 export interface StatusViewProps extends StatusMessageProps {
@@ -19,10 +21,13 @@ export function StatusView({
   ...messageProps
 }: StatusViewProps): ReactElement {
   const { title } = messageProps;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement([title]);
 
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame
+      header={header}
+      footer={footer && <DoubleTapGuard key={title}>{footer}</DoubleTapGuard>}
+    >
       <ScrollBody key={title} contentContainerStyle={styles.content}>
         <StatusMessage {...messageProps} />
         {children}

@@ -4,6 +4,7 @@ import { StandaloneBarHeader } from '../../../shared/components/BarHeader';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { ScreenFrame, ScrollBody } from '../../../shared/components/ScreenFrame';
+import { DoubleTapGuard } from '../../../shared/session/DoubleTapGuard';
 import { BackupOverview } from '../components/BackupOverview';
 import { RestorePhaseView } from '../components/RestorePhaseView';
 import { useRecoveryViewModel } from '../viewmodels/useRecoveryViewModel';
@@ -22,7 +23,7 @@ export function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactE
       failureAssurance={t('backup.recovery.nothingDeleted')}
       onDone={close}
       renderChoice={(backup) => (
-        <ScreenFrame header={header} footer={footer}>
+        <ScreenFrame header={header} footer={<DoubleTapGuard>{footer}</DoubleTapGuard>}>
           <ScrollBody>
             <BackupOverview backup={backup} />
             <Notice icon="shield" message={t('backup.recovery.explanation')} />
