@@ -28,7 +28,7 @@ export function ProgressView({
   );
 
   return (
-    <StatusView {...statusProps} message={t('backup.keepOpen')} footer={footer}>
+    <StatusView {...statusProps} footer={footer}>
       {progress ? (
         <ByteProgressPanel label={label} {...progress} />
       ) : (
@@ -39,6 +39,9 @@ export function ProgressView({
           </Typography>
         </Panel>
       )}
+      <Typography isSecondary isCentered>
+        {t('backup.keepOpen')}
+      </Typography>
     </StatusView>
   );
 }

@@ -34,11 +34,10 @@ export function RestoreChoiceView({
     <ButtonRow>
       <Button
         variant="secondary"
-        icon="refresh-cw"
         label={t('backup.restore.replaceAll.action')}
         onPress={() => setIsConfirming(true)}
       />
-      <Button icon="git-merge" label={t('backup.restore.merge.action')} onPress={onMerge} />
+      <Button label={t('backup.restore.merge.action')} onPress={onMerge} />
     </ButtonRow>
   );
 
