@@ -51,6 +51,6 @@ export function StepCard({ step, isTargeted, warningRef, children }: StepCardPro
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 14 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  title: { flex: 1, alignSelf: 'center' },
 });
