@@ -76,6 +76,7 @@ export const mediaScenes: Scene[] = [
     'sample',
     openFirstProcedure,
     showButton((t) => t('media.playVideo')),
+    (page, t) => getButton(page, t('media.playVideo')).locator('img').first().waitFor(),
   ),
   createScene('step-missing', 'sample', deleteMediaFiles, openFirstProcedure, (page, t) =>
     page.getByText(t('media.missing.audio')).scrollIntoViewIfNeeded(),

@@ -6,7 +6,7 @@ import { type StepLocation, upsertStep } from './steps';
 
 export type MediaKind = MediaItem['kind'];
 
-export const MAX_PHOTO_SIDE_PIXELS = 2048;
+const MAX_PHOTO_SIDE_PIXELS = 2048;
 /** The long side of 720p. */
 export const MAX_VIDEO_SIDE_PIXELS = 1280;
 export const MAX_DURATION_SEC = { video: 3 * 60, audio: 10 * 60 } as const;

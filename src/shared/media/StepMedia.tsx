@@ -32,14 +32,14 @@ function StepMediaItem({ procedureId, mediaItem, index }: StepMediaItemProps): R
     return <VoicePlayer path={path} durationSec={durationSec} />;
   }
   if (kind === 'video') {
-    return <VideoPlayer path={path} durationSec={durationSec} style={styles.frame} />;
+    return <VideoPlayer path={path} durationSec={durationSec} style={styles.video} />;
   }
   return (
     <Touchable
       aria-label={t('media.name.photo', { number: index + 1 })}
       accessibilityHint={t('media.openHint')}
       onPress={() => navigation.navigate('MediaViewer', { procedureId, mediaItemId })}
-      style={[styles.frame, styles.photo]}
+      style={styles.photo}
     >
       <FramedImage uri={uri} onError={markMissing} />
     </Touchable>
@@ -73,7 +73,12 @@ export function StepMedia({ content, stepId }: StepMediaProps): ReactElement | n
 
 const useStyles = createStyleHook((palette) => ({
   list: { gap: SPACING.md },
-  // A fixed shape keeps the page from shifting as images load.
-  frame: { aspectRatio: 16 / 10, borderRadius: RADIUS.control },
-  photo: { overflow: 'hidden', backgroundColor: palette.surfaceAlt },
+  // Fixed shapes keep the page from shifting as images load.
+  video: { aspectRatio: 16 / 9, borderRadius: RADIUS.control },
+  photo: {
+    aspectRatio: 16 / 10,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+    backgroundColor: palette.surfaceAlt,
+  },
 }));

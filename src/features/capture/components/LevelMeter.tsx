@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStyleHook, RADIUS } from '../../../shared/theme';
 
 const BAR_WIDTH = 4;
-const METER_HEIGHT = 88;
+const METER_HEIGHT = 72;
 
 /** One bar for each of `levels`, which run from 0 to 1. */
 export function LevelMeter({ levels }: { levels: readonly number[] }): ReactElement {

@@ -34,7 +34,13 @@ export function VoiceStage({ icon, message, children }: VoiceStageProps): ReactE
 
 const useStyles = createStyleHook((palette) => ({
   stage: { flex: 1, borderRadius: RADIUS.sheet },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xxl },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: SPACING.md,
+  },
   halo: {
     alignSelf: 'center',
     padding: SPACING.md,

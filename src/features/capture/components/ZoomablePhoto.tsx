@@ -66,11 +66,9 @@ export function ZoomablePhoto({ uri, label, onError }: ZoomablePhotoProps): Reac
           <Image
             source={{ uri }}
             resizeMode="contain"
-            // Android otherwise decodes a local file at the size of the view, which blurs the zoom.
-            resizeMethod="scale"
             onLoad={measurePhoto}
             onError={onError}
-            style={StyleSheet.absoluteFill}
+            style={styles.photo}
           />
         </Animated.View>
       </View>
@@ -78,4 +76,15 @@ export function ZoomablePhoto({ uri, label, onError }: ZoomablePhotoProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  // Both systems decode an image at its layout size, so twice the frame keeps the zoom sharp.
+  photo: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+});

@@ -9,7 +9,7 @@ export interface Size {
 }
 
 /** `x` and `y` are the offset of the photo's centre from the frame's centre. */
-export type Zoom = {
+type Zoom = {
   x: number;
   y: number;
   scale: number;
