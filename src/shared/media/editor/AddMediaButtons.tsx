@@ -68,7 +68,6 @@ const useStyles = createStyleHook((palette) => ({
     flex: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,
