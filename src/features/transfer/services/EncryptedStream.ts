@@ -48,8 +48,12 @@ export class EncryptedStream implements ByteSource, ByteSink {
     return this.unreadBytes.take(maxByteCount);
   }
 
-  /** Sends full segments only, so that small files share one. `flush` sends the rest. */
+  /** Holds back less than a segment until `flush`, so that small files share one. */
   async write(bytes: Uint8Array): Promise<void> {
+    // Flushing first lets the chunks of a large file become segments without being copied.
+    if (bytes.length >= MAX_SEGMENT_PLAINTEXT_BYTES) {
+      await this.flush();
+    }
     this.unsentBytes.push(bytes);
     while (this.unsentBytes.byteCount >= MAX_SEGMENT_PLAINTEXT_BYTES) {
       await this.sendSegment(this.unsentBytes.take(MAX_SEGMENT_PLAINTEXT_BYTES));
