@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildContent, buildLearner, type ShopFixture } from '../../fixtures/builders';
 import { renderApp } from '../../support/renderApp';
 
+jest.useFakeTimers();
+
 const register = buildContent({ steps: [{ mediaItems: [{ bytes: 2_000_000 }] }] });
 const fridge = buildContent({
   title: 'Check the fridge',
