@@ -34,6 +34,7 @@ for (const { name, language, phone, fontScale, themes } of VARIANTS) {
     test.use({
       locale: LOCALE_BY_LANGUAGE[language],
       viewport: { width: phone.width, height: phone.height },
+      colorScheme: themes[0],
       deviceScaleFactor: 2,
     });
 
