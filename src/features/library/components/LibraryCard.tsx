@@ -65,6 +65,7 @@ function StoredCard({
         />
       }
       onPress={() => actions.openProcedure(procedure.id)}
+      isPressedStateHidden={isLifted}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={isSearching ? undefined : onLift}
       accessibilityActions={commands.map(({ label }) => ({ name: label, label }))}
