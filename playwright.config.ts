@@ -31,6 +31,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'timings', testMatch: 'screenTimings.ts' },
   ],
   webServer: {
     command: `sirv dev/dist --port ${PORT} --host localhost --quiet`,

@@ -11,6 +11,7 @@ import type { PreviewOptions } from './previewOptions';
 import { buildLongShop } from './samples/longShop';
 import { buildSampleShop } from './samples/sampleShop';
 import type { BrowserFileStore } from './services/BrowserFileStore';
+import type { PreviewServices } from './services/createPreviewServices';
 
 const LOW_FREE_BYTE_COUNT = 120e6;
 
@@ -41,7 +42,7 @@ async function installFixture(
 
 /** Puts the phone's storage in the state that the URL options describe. */
 export async function prepareStorage(
-  services: Services,
+  services: PreviewServices,
   fileStore: BrowserFileStore,
   options: PreviewOptions,
 ): Promise<void> {
@@ -59,6 +60,7 @@ export async function prepareStorage(
     await connection.executeBatch([{ sql: `PRAGMA user_version = ${SCHEMA_VERSION + 1}` }]);
     connection.close();
   }
+  services.database.isSavedOnCommit = options.database !== 'memory';
   if (options.disk !== null) {
     fileStore.disk.freeByteCount = options.disk === 'full' ? 0 : LOW_FREE_BYTE_COUNT;
   }

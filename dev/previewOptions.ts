@@ -7,7 +7,7 @@ export interface PreviewOptions {
   isMicrophoneDenied: boolean;
   isWifiOff: boolean;
   disk: string | null;
-  /** "newer" or "damaged" overwrites the database file with such a one. */
+  /** "newer" or "damaged" overwrites the database file with such a one; "memory" stops saving it. */
   database: string | null;
   fontScale: number;
   /** Every URL parameter, for options that concern a single capability. */

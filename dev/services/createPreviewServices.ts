@@ -18,6 +18,8 @@ const browserDevice: Device = {
   acquireWakeLock: () => () => {},
 };
 
+export type PreviewServices = Services & { database: SqlJsDatabase };
+
 function loadSqlJs(): Promise<SqlJsStatic> {
   return initSqlJs({ locateFile: () => getAssetUrl(require('sql.js/dist/sql-wasm-browser.wasm')) });
 }
@@ -25,7 +27,7 @@ function loadSqlJs(): Promise<SqlJsStatic> {
 export function createPreviewServices(
   fileStore: BrowserFileStore,
   options: PreviewOptions,
-): Services {
+): PreviewServices {
   const permissions = new FakePermissions();
   if (options.isCameraDenied) {
     permissions.deniedNames.add('camera');

@@ -47,6 +47,8 @@ export function executeTransaction(connection: SqlJsConnection, commands: SqlCom
 
 /** Real SQLite through sql.js, saved to a file of `fileStore`, failing as nitro-sqlite does. */
 export class SqlJsDatabase implements Database {
+  /** Turned off, commits stay in memory and are lost when the connection closes. */
+  isSavedOnCommit = true;
   private isOpen = false;
 
   constructor(
@@ -67,7 +69,9 @@ export class SqlJsDatabase implements Database {
       executeBatch: async (commands) => {
         this.fileStore.disk.recordWrite(1, 'database or disk is full');
         executeTransaction(connection, commands);
-        await this.fileStore.setFile(DATABASE_PATH, connection.export());
+        if (this.isSavedOnCommit) {
+          await this.fileStore.setFile(DATABASE_PATH, connection.export());
+        }
       },
       close: () => {
         this.isOpen = false;
