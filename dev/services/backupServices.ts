@@ -37,6 +37,7 @@ export function createPreviewBackupServices(
         return createPickedDocument(fileStore, { name: file.name, bytes });
       },
       saveDocument: downloadFile,
+      removePartialCopies: async () => {},
     },
     shareSheet: { shareFile: downloadFile },
     sha256: {

@@ -37,6 +37,8 @@ export function useStartup(): { startup: StartupState; restart: () => void } {
       return shop.value;
     }
 
+    // The next launch repeats a failed cleanup.
+    services.documentPicker.removePartialCopies().catch(() => undefined);
     const shopPromise = startApp();
     // Android keeps the JavaScript runtime when it recreates the activity, and a second open throws.
     return () => {

@@ -12,4 +12,6 @@ export interface DocumentPicker {
   pickDocument(): Promise<PickedDocument | null>;
   /** Copies the file at `path` to a directory that the user picks. False when the user cancels. */
   saveDocument(path: string): Promise<boolean>;
+  /** Removes the partial copy that `copyToPath` leaves when the app is killed. Call it at launch. */
+  removePartialCopies(): Promise<void>;
 }

@@ -64,3 +64,12 @@ test('a first launch on a full disk starts after space is freed', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Library' })).toBeVisible();
 });
+
+test('a launch removes the partial copy of a picked document', async () => {
+  const services = createFakeServices();
+  services.documentPicker.hasPartialCopy = true;
+
+  await renderApp(undefined, services);
+
+  expect(services.documentPicker.hasPartialCopy).toBe(false);
+});

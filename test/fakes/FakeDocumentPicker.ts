@@ -34,6 +34,8 @@ export class FakeDocumentPicker implements DocumentPicker {
   fileToPick: ExternalFile | null = null;
   saveOutcome: 'saved' | 'cancelled' | 'failed' = 'saved';
   readonly savedFiles: ExternalFile[] = [];
+  /** Set it to simulate an app that was killed during `copyToPath`. */
+  hasPartialCopy = false;
   private isDialogOpen = false;
 
   constructor(private readonly fileStore: FakeFileStore) {}
@@ -52,6 +54,10 @@ export class FakeDocumentPicker implements DocumentPicker {
       this.savedFiles.push(readExternalFile(this.fileStore, path));
     }
     return this.saveOutcome === 'saved';
+  }
+
+  async removePartialCopies(): Promise<void> {
+    this.hasPartialCopy = false;
   }
 
   private async showDialog(): Promise<void> {

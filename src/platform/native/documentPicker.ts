@@ -50,8 +50,9 @@ async function copyDocument(uri: string, targetPath: string): Promise<void> {
 }
 
 export const nativeDocumentPicker: DocumentPicker = {
+  removePartialCopies: removeLocalCopyDirectories,
+
   async pickDocument() {
-    await removeLocalCopyDirectories();
     const [document] = (await pick().catch(convertCancelToNull)) ?? [];
     if (!document) {
       return null;
