@@ -16,7 +16,8 @@ interface QrCodeProps {
 /** Black on white in both themes. Memoized, since encoding is slow without a JIT. */
 export const QrCode = memo(function QrCodeImage({ value, size, label }: QrCodeProps): ReactElement {
   const { ink, paper } = usePalette();
-  const moduleSize = size / createQrCode(value).modules.size;
+  // The mask does not change the module count, and fixing it skips most of the encoding time.
+  const moduleSize = size / createQrCode(value, { maskPattern: 0 }).modules.size;
   return (
     <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
       <QrCodeSvg

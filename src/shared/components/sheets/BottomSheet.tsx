@@ -1,5 +1,5 @@
 import { type ReactNode, useId, useLayoutEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useRequiredContext } from '../../contexts';
 import { SPACING } from '../../theme';
 import { Typography } from '../Typography';
@@ -53,6 +53,8 @@ export function BottomSheet({
     },
     [id, registry],
   );
+
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return null;
 }
