@@ -2,8 +2,6 @@ import type { MediaItem } from '../domain/records';
 import type { ShopState } from '../domain/shopState';
 import type { FileStore } from '../platform/FileStore';
 
-export { createMediaFileName } from '../domain/mediaFileName';
-
 export function getMediaDirectory(fileStore: FileStore): string {
   return `${fileStore.documentDirectory}/media`;
 }

@@ -1,7 +1,7 @@
 import { addMediaItem, countFreeMediaSlots } from '../../domain/media';
+import { createMediaFileName } from '../../domain/mediaFileName';
 import type { StepLocation } from '../../domain/steps';
-import type { FileStore } from '../../platform/FileStore';
-import { createMediaFileName, getMediaPath } from '../mediaFiles';
+import { getMediaPath } from '../mediaFiles';
 import type { ShopStore } from '../ShopStore';
 import {
   encodeMedia,
@@ -10,6 +10,7 @@ import {
   type MediaSource,
 } from './encodeMedia';
 import { assertNotAborted, MediaError } from './MediaError';
+import { removeTemporaryFiles } from './removeTemporaryFiles';
 
 const MIME_BY_KIND = { photo: 'image/jpeg', video: 'video/mp4', audio: 'audio/mp4' } as const;
 
@@ -17,14 +18,6 @@ export interface AttachmentTarget {
   store: ShopStore;
   services: EncodingServices;
   location: StepLocation;
-}
-
-/** Never rejects: a leftover is in the cache directory, which the system reclaims. */
-export async function removeTemporaryFiles(
-  fileStore: FileStore,
-  paths: readonly string[],
-): Promise<void> {
-  await Promise.allSettled(paths.map((path) => fileStore.remove(path)));
 }
 
 /** Moves the file into the media directory, then commits. A failed commit moves it back. */

@@ -1,8 +1,9 @@
 import { countFreeMediaSlots, isVideoTooLong } from '../../domain/media';
 import type { GalleryFile } from '../../platform/Gallery';
-import { type AttachmentTarget, attachMedia, removeTemporaryFiles } from './attachMedia';
+import { type AttachmentTarget, attachMedia } from './attachMedia';
 import type { EncodingOptions } from './encodeMedia';
 import { getMediaFailure, type MediaFailure } from './MediaError';
+import { removeTemporaryFiles } from './removeTemporaryFiles';
 
 export type GalleryFailure = MediaFailure | 'tooLong';
 

@@ -1,6 +1,6 @@
 import type { Services } from '../../platform/Services';
 import { getTemporaryDirectory } from '../mediaFiles';
-import { removeTemporaryFiles } from './attachMedia';
+import { removeTemporaryFiles } from './removeTemporaryFiles';
 
 /**
  * Resolves with the path of the thumbnail of `videoPath`, creating it if it is absent. Thumbnails

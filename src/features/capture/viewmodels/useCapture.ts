@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { attachMedia, removeTemporaryFiles } from '../../../data/media/attachMedia';
+import { attachMedia } from '../../../data/media/attachMedia';
 import type { MediaSource } from '../../../data/media/encodeMedia';
 import { getMediaFailure } from '../../../data/media/MediaError';
+import { removeTemporaryFiles } from '../../../data/media/removeTemporaryFiles';
 import type { MediaKind } from '../../../domain/media';
 import { useServices, useShopStore } from '../../../shared/contexts';
 import { useWakeLock } from '../../../shared/hooks/useWakeLock';

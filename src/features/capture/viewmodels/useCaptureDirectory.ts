@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { removeTemporaryFiles } from '../../../data/media/attachMedia';
+import { removeTemporaryFiles } from '../../../data/media/removeTemporaryFiles';
 import { getTemporaryDirectory } from '../../../data/mediaFiles';
 import { useServices } from '../../../shared/contexts';
 
-/** Returns a function that creates the screen's own directory, which goes with the screen. */
+/** Returns a function that creates a temporary directory, which is removed on unmount. */
 export function useCaptureDirectory(): () => Promise<string> {
   const { fileStore, device } = useServices();
   const [directory] = useState(() => `${getTemporaryDirectory(fileStore)}/${device.createId()}`);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { createMediaFileName } from '../../../data/mediaFiles';
+import { createMediaFileName } from '../../../domain/mediaFileName';
 import { useServices } from '../../../shared/contexts';
 import { recordVoice } from '../services/recordVoice';
 import { type Recording, useRecording } from './useRecording';

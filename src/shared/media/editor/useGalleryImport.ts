@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removeTemporaryFiles } from '../../../data/media/attachMedia';
 import {
   type GalleryImportProgress,
   type GalleryImportResult,
   importGalleryFiles,
 } from '../../../data/media/importGalleryFiles';
 import { getMediaFailure } from '../../../data/media/MediaError';
+import { removeTemporaryFiles } from '../../../data/media/removeTemporaryFiles';
 import type { StepLocation } from '../../../domain/steps';
 import type { GalleryFile } from '../../../platform/Gallery';
 import { useToast } from '../../components/ToastProvider';
