@@ -62,17 +62,14 @@ async function importFile(
   }
 }
 
-/** Attaches `files` in order. Every file that is not returned as pending is removed. */
-export async function importGalleryFiles(
+async function importFiles(
   target: AttachmentTarget,
   files: readonly GalleryFile[],
-  controller: AbortController,
+  signal: AbortSignal,
   onProgress: (progress: GalleryImportProgress) => void,
 ): Promise<GalleryImportResult> {
-  const { signal } = controller;
   const fileCount = files.length;
   const result: GalleryImportResult = { failures: [], pendingFiles: [] };
-  const unsubscribe = abortOnDeletion(target, controller);
 
   for (const [fileIndex, file] of files.entries()) {
     const reportProgress = (fileFraction: number): void =>
@@ -93,11 +90,28 @@ export async function importGalleryFiles(
     }
   }
 
-  unsubscribe();
   const finishedFiles = files.filter((file) => !result.pendingFiles.includes(file));
   await removeTemporaryFiles(
     target.store.fileStore,
     finishedFiles.map((file) => file.path),
   );
   return result;
+}
+
+/**
+ * Attaches the files of `loadFiles` in order, and removes every file that it does not return as
+ * pending. The picker closes before it has copied its files, so the step can be deleted meanwhile.
+ */
+export async function importGalleryFiles(
+  target: AttachmentTarget,
+  loadFiles: () => Promise<readonly GalleryFile[]>,
+  controller: AbortController,
+  onProgress: (progress: GalleryImportProgress) => void,
+): Promise<GalleryImportResult> {
+  const unsubscribe = abortOnDeletion(target, controller);
+  try {
+    return await importFiles(target, await loadFiles(), controller.signal, onProgress);
+  } finally {
+    unsubscribe();
+  }
 }

@@ -13,14 +13,14 @@ const VIDEO = { kind: 'video' } as const;
 const LONG_VIDEO = { kind: 'video', durationSec: 181 } as const;
 const UNREADABLE_PHOTO = { kind: 'photo', bytes: UNREADABLE_BYTES } as const;
 
-async function importSelections(
+function importSelections(
   target: MediaTarget,
   selections: GallerySelection[],
   { controller = new AbortController(), onProgress = jest.fn() } = {},
 ) {
   target.services.gallery.selections = selections;
-  const files = await target.services.gallery.pickFiles(10);
-  return importGalleryFiles(target, files, controller, onProgress);
+  const pickFiles = () => target.services.gallery.pickFiles(10);
+  return importGalleryFiles(target, pickFiles, controller, onProgress);
 }
 
 /** Resolves once the import of a photo, a video and a photo has reached the video. */
@@ -127,6 +127,18 @@ test('a procedure deleted during the import is not created again', async () => {
 
   await target.store.deleteProcedure(target.location.procedureId);
   await result;
+
+  expect(target.getContent()).toBeUndefined();
+});
+
+test('a procedure deleted while the picker copies its files is not created again', async () => {
+  const target = await createMediaTarget();
+  async function deleteAndPickFiles() {
+    await target.store.deleteProcedure(target.location.procedureId);
+    return target.services.gallery.pickFiles(10);
+  }
+
+  await importGalleryFiles(target, deleteAndPickFiles, new AbortController(), jest.fn());
 
   expect(target.getContent()).toBeUndefined();
 });

@@ -82,7 +82,7 @@ export function useGalleryImport(location: StepLocation): GalleryImport {
     setResult(EMPTY_RESULT);
     try {
       const target = { store, services, location };
-      reportResult(await importGalleryFiles(target, await loadFiles(), controller, setProgress));
+      reportResult(await importGalleryFiles(target, loadFiles, controller, setProgress));
     } catch (error) {
       reportResult({ failures: [getMediaFailure(error, 'unreadable')], pendingFiles: [] });
     }
