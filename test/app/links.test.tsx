@@ -65,6 +65,15 @@ test('a second link replaces the procedure of the first', async () => {
   expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
 });
 
+test('a link closes the open sheet', async () => {
+  const { press, sendLink } = await launchApp();
+  await press('button', 'Add');
+
+  await sendLink(fridgeUrl);
+
+  expect(screen.queryByRole('button', { name: /New category/ })).toBeNull();
+});
+
 test('a link to a missing procedure says so', async () => {
   await launchApp(formatProcedureLink({ procedureId: createSequentialId() }));
 
@@ -88,6 +97,17 @@ test('Back from a link that arrived during a run returns to that run', async () 
 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeVisible();
   expect((await readRecords()).executionRuns).toMatchObject([{ state: 'running' }]);
+});
+
+test('a link that arrives at the prompt to leave a run keeps that run', async () => {
+  const { press, sendLink } = await launchApp(registerUrl);
+  await press('button', 'Execute');
+  await press('button', 'Close');
+  await sendLink(fridgeUrl);
+
+  await press('button', 'Back');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeVisible();
 });
 
 test('a link that arrives before the app has started opens afterwards', async () => {

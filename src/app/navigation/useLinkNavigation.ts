@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { type ProcedureLink, resolveQrPayload } from '../../domain/qrPayload';
+import { useCloseSheets } from '../../shared/components/sheets/SheetProvider';
 import { useToast } from '../../shared/components/ToastProvider';
 import { useShopStore } from '../../shared/contexts';
 import type { RootParamList } from '../../shared/routes';
@@ -42,12 +43,15 @@ export function useLinkNavigation(
   const { t } = useTranslation();
   const store = useShopStore();
   const showToast = useToast();
+  const closeSheets = useCloseSheets();
 
   useEffect(() => {
     if (!container || !pendingLink) {
       return;
     }
     pendingLink.markHandled();
+    // Sheets are drawn above the navigator, so one would cover the viewer or the toast.
+    closeSheets();
     const payload = resolveQrPayload(pendingLink.url, store.getState());
     if (payload.kind === 'procedure') {
       openProcedureLink(container, payload.link);
@@ -55,5 +59,5 @@ export function useLinkNavigation(
       const reason = payload.kind === 'rejected' ? payload.reason : 'foreign';
       showToast(t(`scan.rejection.${reason}`), 'error');
     }
-  }, [container, pendingLink, showToast, store, t]);
+  }, [closeSheets, container, pendingLink, showToast, store, t]);
 }

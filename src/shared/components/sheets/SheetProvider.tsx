@@ -1,5 +1,6 @@
-import { createContext, type ReactElement, type ReactNode, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
+import { useRequiredContext } from '../../contexts';
 import { type SheetEntry, SheetModal } from './SheetModal';
 
 /** The open sheets by id, oldest first. */
@@ -21,4 +22,10 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
       <SheetOutlet registry={registry} />
     </SheetContext>
   );
+}
+
+/** Returns a function that closes every open sheet, as a tap outside it would. */
+export function useCloseSheets(): () => void {
+  const registry = useRequiredContext(SheetContext, 'SheetContext');
+  return useCallback(() => registry.getState().forEach((entry) => entry.onClose()), [registry]);
 }
