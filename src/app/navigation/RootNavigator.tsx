@@ -39,6 +39,8 @@ import { useLinkNavigation } from './useLinkNavigation';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
+/** iOS 26 goes back on a swipe anywhere by default, which conflicts with seeking and panning. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 /** A horizontal swipe turns the page here, so it must not also close the screen. */
 const PAGER_OPTIONS = { gestureEnabled: false };
 const OVERLAY_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
@@ -63,7 +65,7 @@ export function RootNavigator({ pendingLink }: { pendingLink: PendingLink | null
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="ProcedureEditor" component={ProcedureEditorScreen} />
