@@ -42,8 +42,9 @@ function getPrintButton() {
   return screen.getByRole('button', { name: 'Print' });
 }
 
-function pressPrint() {
-  return act(async () => fireEvent.press(getPrintButton()));
+async function pressPrint() {
+  fireEvent.press(getPrintButton());
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 jest.useFakeTimers();
@@ -65,6 +66,15 @@ test('a double tap prints once, even if the first job has already resolved', asy
   await pressPrint();
 
   expect(printer.jobs).toHaveLength(1);
+});
+
+test('Print is busy before the labels are encoded', async () => {
+  const printer = await renderPrintScreen();
+
+  await act(async () => fireEvent.press(getPrintButton()));
+
+  expect(getPrintButton()).toBeBusy();
+  expect(printer.jobs).toEqual([]);
 });
 
 test('Print is disabled while the dialog is open', async () => {

@@ -12,6 +12,12 @@ import { lightPalette } from '../../../shared/theme/palettes';
 
 const { paper, ink, cutLine } = lightPalette;
 
+/**
+ * Scoring all eight masks takes 80% of the encoding time. Every mask is valid, and this one has
+ * the lowest mean penalty score for procedure links.
+ */
+const QR_MASK_PATTERN = 2;
+
 /** Feather's alert-triangle. The page loads no font, so it is inline. */
 const WARNING_ICON_SVG = `<svg viewBox="0 0 24 24" fill="none" stroke="${ink}" stroke-width="2"
   stroke-linecap="round" stroke-linejoin="round"><path d="M10.29 3.86L1.82 18a2 2 0 0 0 1.71 3h16.94a2
@@ -69,6 +75,7 @@ async function renderLabel(layout: LabelLayout): Promise<string> {
   const { url, procedureTitle, stepTitle, note, footer, codeSizeMm, widthMm, fontSizeMm } = layout;
   const codeSvg = await renderQrCode(url, {
     type: 'svg',
+    maskPattern: QR_MASK_PATTERN,
     margin: QUIET_ZONE_MODULE_COUNT,
     color: { dark: ink, light: paper },
   });

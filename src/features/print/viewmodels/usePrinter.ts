@@ -16,6 +16,10 @@ function isCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === PRINT_CANCELED_ERROR_CODE;
 }
 
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 export function usePrinter(): PrinterState {
   const { t } = useTranslation();
   const { printer } = useServices();
@@ -29,6 +33,8 @@ export function usePrinter(): PrinterState {
     }
     lastStartMsRef.current = performance.now();
     setIsPrinting(true);
+    // createJob blocks the JavaScript thread, so the busy state has to render before it.
+    await yieldToEventLoop();
     try {
       await printer.print(await createJob());
     } catch (error) {
