@@ -26,10 +26,11 @@ export async function renderScreens(
   screenByRouteName: Partial<Record<keyof RootParamList, ComponentType>>,
   fixture: ShopFixture = {},
 ) {
-  const { store, fileStore, repository } = await createTestStore(fixture);
+  const { store, fileStore, repository, relaunch } = await createTestStore(fixture);
+  const services = createFakeServices(fileStore);
   const navigation = createNavigationContainerRef<RootParamList>();
   render(
-    <ServicesContext value={createFakeServices(fileStore)}>
+    <ServicesContext value={services}>
       <I18nextProvider i18n={createI18n('en')}>
         <ShopStoreContext value={store}>
           <ToastProvider>
@@ -49,8 +50,10 @@ export async function renderScreens(
   );
 
   return {
+    services,
     store,
     repository,
+    relaunch,
     disk: fileStore.disk,
     user: userEvent.setup(),
     getCurrentRoute: () => navigation.getCurrentRoute(),

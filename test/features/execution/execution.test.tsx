@@ -117,9 +117,9 @@ test('Done leaves the summary without a question', async () => {
 });
 
 test('a system back action asks before leaving', async () => {
-  const { navigation } = await renderRun();
+  const { goBack } = await renderRun();
 
-  act(() => navigation.goBack());
+  await goBack();
 
   expect(screen.getByText('Leave this run?')).toBeOnTheScreen();
 });
