@@ -4,7 +4,7 @@ import { updateSettings } from '../../../src/domain/settings';
 import { AboutScreen } from '../../../src/features/settings/screens/AboutScreen';
 import { LicensesScreen } from '../../../src/features/settings/screens/LicensesScreen';
 import { SettingsScreen } from '../../../src/features/settings/screens/SettingsScreen';
-import { buildLearner, FIXTURE_TIME } from '../../fixtures/builders';
+import { buildLearner } from '../../fixtures/builders';
 import { BlankScreen, renderScreens } from '../../support/renderScreens';
 
 // A virtualized list updates on a timer, which would fire outside act().
@@ -42,12 +42,39 @@ test('a phone that was never backed up says so', async () => {
   expect(getRow('Backup now')).toHaveTextContent(/No backup yet/);
 });
 
-test('the date of the last backup is shown', async () => {
-  const { store } = await renderScreens(SCREENS);
+describe('after a backup late on 8 January', () => {
+  const BACKUP_TIME = new Date(2026, 0, 8, 23, 50);
 
-  await act(() => store.commit((state) => updateSettings(state, { lastBackupAt: FIXTURE_TIME })));
+  async function renderSettingsAt(now: Date) {
+    jest.setSystemTime(now);
+    const app = await renderScreens(SCREENS);
+    const lastBackupAt = BACKUP_TIME.toISOString();
+    await act(() => app.store.commit((state) => updateSettings(state, { lastBackupAt })));
+    return app;
+  }
 
-  expect(getRow('Backup now')).toHaveTextContent(/Last backup 8 Jan/);
+  test.each([
+    ['the same evening', 'today', new Date(2026, 0, 8, 23, 59)],
+    ['just past midnight', 'yesterday', new Date(2026, 0, 9, 0, 5)],
+    ['on 11 January', '3 days ago', new Date(2026, 0, 11, 9)],
+    ['four weeks later', '28 days ago', new Date(2026, 1, 5, 9)],
+    ['over four weeks later', '8 Jan', new Date(2026, 1, 6, 9)],
+    ['with the clock set back', '8 Jan', new Date(2026, 0, 5, 9)],
+  ])('%s the row says "Last backup %s"', async (_, expectedText, now) => {
+    await renderSettingsAt(now);
+
+    expect(screen.getByText(`Last backup ${expectedText}`)).toBeVisible();
+  });
+
+  test('the day count is current on returning to Settings', async () => {
+    const { navigate, goBack } = await renderSettingsAt(BACKUP_TIME);
+    await navigate('LearnerList');
+    jest.setSystemTime(new Date(2026, 0, 10));
+
+    await goBack();
+
+    expect(screen.getByText('Last backup 2 days ago')).toBeVisible();
+  });
 });
 
 test('the learners are counted', async () => {

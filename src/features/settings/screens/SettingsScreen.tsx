@@ -6,7 +6,6 @@ import { ScreenFrame, ScrollBody } from '../../../shared/components/ScreenFrame'
 import { NameSheet } from '../../../shared/components/sheets/NameSheet';
 import { getDeviceName } from '../../../shared/i18n/displayText';
 import { LANGUAGE_NAMES, resolveLanguage } from '../../../shared/i18n/languages';
-import { useFormatters } from '../../../shared/i18n/useFormatters';
 import { APP_VERSION } from '../appInfo';
 import { LanguageSheet } from '../components/LanguageSheet';
 import { PrivacyCard } from '../components/PrivacyCard';
@@ -15,12 +14,8 @@ import { useSettingsViewModel } from '../viewmodels/useSettingsViewModel';
 
 export function SettingsScreen(): ReactElement {
   const { t, i18n } = useTranslation();
-  const { formatDate } = useFormatters();
   const viewModel = useSettingsViewModel();
   const { settings, learnerCount, activeSheet, openSheet, closeSheet, openScreen } = viewModel;
-  const backupStatus = settings.lastBackupAt
-    ? t('settings.backup.last', { date: formatDate(settings.lastBackupAt) })
-    : t('settings.backup.never');
   const learnerStatus =
     learnerCount > 0 ? t('learners.count', { count: learnerCount }) : t('learners.empty.title');
 
@@ -37,7 +32,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon="download"
             title={t('settings.backup.title')}
-            subtitle={backupStatus}
+            subtitle={viewModel.backupStatus}
             onPress={() => openScreen('Backup')}
           />
           <ListRow

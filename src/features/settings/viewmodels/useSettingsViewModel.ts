@@ -5,11 +5,13 @@ import { useShopStore } from '../../../shared/contexts';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
 import { useShopState } from '../../../shared/hooks/useShopState';
 import { useRootNavigation } from '../../../shared/routes';
+import { useBackupStatus } from './useBackupStatus';
 
 type SettingsSheet = 'deviceName' | 'language';
 
 interface SettingsViewModel {
   settings: AppSettings;
+  backupStatus: string;
   learnerCount: number;
   activeSheet: SettingsSheet | null;
   openSheet: (sheet: SettingsSheet) => void;
@@ -24,6 +26,7 @@ export function useSettingsViewModel(): SettingsViewModel {
   const store = useShopStore();
   const reportSave = useSaveReporter();
   const settings = useShopState((state) => state.settings);
+  const backupStatus = useBackupStatus(settings.lastBackupAt);
   const learnerCount = useShopState((state) => state.learners.length);
   const [activeSheet, setActiveSheet] = useState<SettingsSheet | null>(null);
 
@@ -33,6 +36,7 @@ export function useSettingsViewModel(): SettingsViewModel {
 
   return {
     settings,
+    backupStatus,
     learnerCount,
     activeSheet,
     openSheet: setActiveSheet,
