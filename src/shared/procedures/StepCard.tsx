@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getVisibleBody, getWarningText } from '../../domain/notes';
+import { getVisibleBody } from '../../domain/notes';
 import type { Step } from '../../domain/records';
 import { NumberTile } from '../components/NumberTile';
 import { Panel } from '../components/Panel';
@@ -40,7 +40,7 @@ export function StepCard({ step, isTargeted, warningRef, children }: StepCardPro
       </View>
       {step.highlighted && (
         <View ref={warningRef} collapsable={false}>
-          <WarningBlock text={getWarningText(step)} />
+          <WarningBlock step={step} />
         </View>
       )}
       {body ? <Typography isSecondary>{body}</Typography> : null}

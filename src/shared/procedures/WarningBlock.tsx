@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
+import type { Step } from '../../domain/records';
 import { Icon } from '../components/Icon';
 import { Typography } from '../components/Typography';
 import { createStyleHook, FONT_FAMILY, RADIUS, SPACING, TEXT_STYLES, usePalette } from '../theme';
+import { getWarningMessage } from './getWarningMessage';
 
 interface WarningFrameProps extends ViewProps {
   /** Shown at the end of the band: a step number, a change notice or a character count. */
@@ -41,21 +43,20 @@ export function WarningFrame({
 }
 
 interface WarningBlockProps {
-  /** From `getWarningText`. */
-  text: string;
+  step: Step;
   annotation?: string;
   /** Reading size, for Training and Execute. */
   isLarge?: boolean;
 }
 
 /** A highlighted note as readers see it: one element for a screen reader, and never truncated. */
-export function WarningBlock({ text, annotation, isLarge }: WarningBlockProps): ReactElement {
+export function WarningBlock({ step, annotation, isLarge }: WarningBlockProps): ReactElement {
   const { t } = useTranslation();
   const textStyles = useWarningTextStyles();
   return (
     <WarningFrame accessible role="note" annotation={annotation}>
       <Typography style={[textStyles.text, isLarge && textStyles.large]}>
-        {text || t('common.warning.fallback')}
+        {getWarningMessage(t, step)}
       </Typography>
     </WarningFrame>
   );

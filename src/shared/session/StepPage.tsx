@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { getVisibleBody, getWarningText, type NoteChange } from '../../domain/notes';
+import { getVisibleBody, type NoteChange } from '../../domain/notes';
 import type { ProcedureContent } from '../../domain/procedureContent';
 import type { Step } from '../../domain/records';
 import { CappedTextView } from '../components/CappedTextView';
@@ -9,6 +9,7 @@ import { Typography } from '../components/Typography';
 import { useServices } from '../contexts';
 import { getStepTitle } from '../i18n/displayText';
 import { StepMedia } from '../media/StepMedia';
+import { getWarningMessage } from '../procedures/getWarningMessage';
 import { WarningBlock } from '../procedures/WarningBlock';
 import { createStyleHook, SPACING, usePalette } from '../theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -40,11 +41,10 @@ export function StepPage({ content, step, noteChange }: StepPageProps): ReactEle
     total: content.steps.length,
   });
   const title = getStepTitle(t, step);
-  const warningText = getWarningText(step);
   const annotation = noteChange ? t(`training.session.noteChange.${noteChange}`) : undefined;
   const body = getVisibleBody(step);
 
-  const warningSentences = [t('common.warning.heading'), annotation, warningText];
+  const warningSentences = [t('common.warning.heading'), annotation, getWarningMessage(t, step)];
   useAnnouncement([position, step.title.trim(), ...(step.highlighted ? warningSentences : [])]);
   useEffect(() => {
     if (step.highlighted) {
@@ -72,7 +72,7 @@ export function StepPage({ content, step, noteChange }: StepPageProps): ReactEle
       {step.highlighted && (
         <View style={styles.warning}>
           <View onLayout={({ nativeEvent }) => setWarningHeight(nativeEvent.layout.height)}>
-            <WarningBlock isLarge text={warningText} annotation={annotation} />
+            <WarningBlock isLarge step={step} annotation={annotation} />
           </View>
         </View>
       )}

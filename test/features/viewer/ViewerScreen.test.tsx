@@ -140,6 +140,17 @@ describe('notes summary', () => {
   });
 });
 
+test('a screen reader hears the note of a scanned step', async () => {
+  const content = buildContent({ steps: NOTED_STEPS });
+  const { navigate } = await renderScreens(SCREENS, { contents: [content] });
+
+  await navigate('Viewer', { procedureId: content.procedure.id, stepId: content.steps[1].id });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Step 2. Important: Lock the door.',
+  );
+});
+
 describe('new params on a mounted viewer', () => {
   test('a deleted step shows the notice', async () => {
     const { navigate, procedureId } = await renderViewer(buildContent());

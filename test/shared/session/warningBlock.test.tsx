@@ -78,6 +78,14 @@ describe.each(['TrainingSession', 'Execution'] as const)('in %s', (routeName) =>
 
     expect(getWarningBlock()).toHaveTextContent(/Take extra care/);
   });
+
+  test('without any text a screen reader still hears a warning', async () => {
+    await renderSession(routeName, { steps: [{ highlighted: true, title: '' }] });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Step 1 of 1. Important. Take extra care with this step.',
+    );
+  });
 });
 
 describe.each([

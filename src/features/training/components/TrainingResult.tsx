@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getWarningText, listHighlightedSteps } from '../../../domain/notes';
+import { listHighlightedSteps } from '../../../domain/notes';
 import type { ProcedureContent } from '../../../domain/procedureContent';
 import type { Learner } from '../../../domain/records';
 import { Button } from '../../../shared/components/Button';
@@ -63,7 +63,7 @@ export function TrainingResult({
       {highlightedSteps.map((step) => (
         <WarningBlock
           key={step.id}
-          text={getWarningText(step)}
+          step={step}
           annotation={t('common.stepNumber', { number: step.index + 1 })}
         />
       ))}

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getWarningText, listHighlightedSteps } from '../../../domain/notes';
+import { listHighlightedSteps } from '../../../domain/notes';
 import type { Step } from '../../../domain/records';
 import { HeaderPanel } from '../../../shared/components/GradientHeader';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { Typography } from '../../../shared/components/Typography';
 import { joinDetails } from '../../../shared/i18n/displayText';
+import { getWarningMessage } from '../../../shared/procedures/getWarningMessage';
 import { createStyleHook, MIN_TOUCH_SIZE, SPACING, usePalette } from '../../../shared/theme';
 
 interface NotesSummaryProps {
@@ -82,7 +83,7 @@ function NoteEntry({
           {joinDetails([t('common.stepNumber', { number: step.index + 1 }), step.title.trim()])}
         </Typography>
         <Typography variant="chip" color={palette.onHeader}>
-          {getWarningText(step) || t('common.warning.fallback')}
+          {getWarningMessage(t, step)}
         </Typography>
       </View>
       <Icon name="arrow-down" size={18} color={palette.onHeaderSecondary} />

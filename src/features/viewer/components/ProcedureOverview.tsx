@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Procedure } from '../../../domain/records';
-import { Pill, PillRow } from '../../../shared/components/Pill';
+import { PillRow } from '../../../shared/components/Pill';
 import { Typography } from '../../../shared/components/Typography';
+import { LabelPills } from '../../../shared/procedures/LabelPills';
 import { SPACING } from '../../../shared/theme';
 
 /** The description and labels. Draws nothing when there are neither. */
@@ -17,9 +18,7 @@ export function ProcedureOverview({ procedure }: { procedure: Procedure }): Reac
       {description ? <Typography isSecondary>{description}</Typography> : null}
       {labels.length > 0 && (
         <PillRow>
-          {labels.map((label) => (
-            <Pill key={label} icon="tag" label={label} />
-          ))}
+          <LabelPills labels={labels} />
         </PillRow>
       )}
     </View>

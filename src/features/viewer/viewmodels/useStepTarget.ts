@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { getWarningText } from '../../../domain/notes';
 import type { Step } from '../../../domain/records';
+import { getWarningMessage } from '../../../shared/procedures/getWarningMessage';
 import type { RootParamList } from '../../../shared/routes';
 
 type ViewerParams = RootParamList['Viewer'];
@@ -36,12 +36,20 @@ export function useStepTarget(params: ViewerParams, steps: readonly Step[]): Ste
     setTarget(resolveTarget(params, steps));
   }
 
-  function jumpToNote(step: Step): void {
-    setTarget({ stepId: step.id, isFallback: false, isAnimated: true });
-    AccessibilityInfo.announceForAccessibility(
-      t('viewer.notes.announcement', { number: step.index + 1, note: getWarningText(step) }),
-    );
-  }
+  // Scrolling does not move a screen reader's focus, so it would not reach the note by itself.
+  const announceNote = useEffectEvent(({ stepId }: StepTarget) => {
+    const step = steps.find(({ id }) => id === stepId);
+    if (step?.highlighted) {
+      const note = getWarningMessage(t, step);
+      AccessibilityInfo.announceForAccessibility(
+        t('viewer.notes.announcement', { number: step.index + 1, note }),
+      );
+    }
+  });
+  useEffect(() => announceNote(target), [target]);
 
-  return { target, jumpToNote };
+  return {
+    target,
+    jumpToNote: (step) => setTarget({ stepId: step.id, isFallback: false, isAnimated: true }),
+  };
 }
