@@ -96,6 +96,22 @@ describe('list', () => {
     expect(store.getState().learners).toHaveLength(2);
   });
 
+  test('a learner is renamed from their menu', async () => {
+    const { user } = await renderScreens(SCREENS, { learners: [sam] });
+
+    await renameLearner(user, 'Samuel');
+
+    expect(getButton(/Samuel/)).toBeVisible();
+  });
+
+  test('a learner is deleted from their menu', async () => {
+    const { user } = await renderScreens(SCREENS, { learners: [sam] });
+
+    await pressButtons(user, 'More', 'Delete learner', 'Delete');
+
+    expect(screen.getByRole('heading', { name: 'No learners yet' })).toBeVisible();
+  });
+
   test('on a full disk the form says so and keeps the name', async () => {
     const { user, disk } = await renderScreens(SCREENS);
     disk.freeByteCount = 0;

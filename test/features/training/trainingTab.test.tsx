@@ -142,6 +142,32 @@ test('a name that differs only by letter case is refused', async () => {
   expect(screen.getByText('That name is already in use.')).toBeOnTheScreen();
 });
 
+test('a learner is renamed from the Switch sheet', async () => {
+  await renderTrainingTab({ currentLearner: sam });
+
+  await pressButtons('Switch', 'More', 'Rename');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Samuel');
+  await pressButtons('Save');
+
+  expect(screen.getByText('Samuel')).toBeVisible();
+});
+
+test('deleting the current learner from the Switch sheet asks who is training', async () => {
+  await renderTrainingTab({ currentLearner: sam });
+
+  await pressButtons('Switch', 'More', 'Delete learner', 'Delete');
+
+  expect(screen.getByRole('heading', { name: 'Who is training?' })).toBeVisible();
+});
+
+test('a learner can be deleted while none is current', async () => {
+  const { store } = await renderTrainingTab({ learners: [sam] });
+
+  await pressButtons('More', 'Delete learner', 'Delete');
+
+  expect(store.getState().learners).toEqual([]);
+});
+
 test('a card opens its procedure at step 1', async () => {
   await renderTrainingTab(shop);
 

@@ -4,30 +4,19 @@ import {
   listTrainableProcedures,
   type ProcedureProgress,
   type ProgressSummary,
-  renameLearner,
   summarizeProgress,
 } from '../../../domain/learners';
 import type { Learner } from '../../../domain/records';
-import { findLearner, listLearnerProgress } from '../../../domain/shopState';
-import { useShopStore } from '../../../shared/contexts';
-import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
+import { findLearner } from '../../../domain/shopState';
 import { useFocusedShopState } from '../../../shared/hooks/useShopState';
+import { type LearnerMenu, useLearnerMenu } from '../../../shared/learners/useLearnerMenu';
 import { useRootNavigation, useRouteParams } from '../../../shared/routes';
 
-type LearnerSheet = 'menu' | 'rename' | 'delete';
-
-export interface LearnerDetailViewModel {
+interface LearnerDetailViewModel {
   learner: Learner;
   rows: ProcedureProgress[];
   summary: ProgressSummary;
-  /** The progress records that deleting the learner removes, those of drafts included. */
-  progressCount: number;
-  otherLearnerNames: string[];
-  activeSheet: LearnerSheet | null;
-  openSheet: (sheet: LearnerSheet) => void;
-  closeSheet: () => void;
-  saveName: (name: string) => Promise<void>;
-  deleteLearner: () => Promise<void>;
+  menu: LearnerMenu;
   openProcedure: (procedureId: string) => void;
 }
 
@@ -35,10 +24,8 @@ export interface LearnerDetailViewModel {
 export function useLearnerDetailViewModel(): LearnerDetailViewModel | null {
   const navigation = useRootNavigation();
   const { learnerId } = useRouteParams<'LearnerDetail'>();
-  const store = useShopStore();
-  const reportSave = useSaveReporter();
   const state = useFocusedShopState();
-  const [activeSheet, setActiveSheet] = useState<LearnerSheet | null>(null);
+  const menu = useLearnerMenu();
   // Keeps the name on screen while the screen closes.
   const [deletedLearner, setDeletedLearner] = useState<Learner>();
   const learner = findLearner(state, learnerId) ?? deletedLearner;
@@ -48,7 +35,6 @@ export function useLearnerDetailViewModel(): LearnerDetailViewModel | null {
     return {
       rows: listGridRows(state, learnerId, procedures),
       summary: summarizeProgress(state, learnerId, procedures),
-      progressCount: listLearnerProgress(state, learnerId).length,
     };
   }, [learnerId, state]);
   const openProcedure = useCallback(
@@ -56,26 +42,17 @@ export function useLearnerDetailViewModel(): LearnerDetailViewModel | null {
     [navigation],
   );
 
+  async function deleteAndGoBack(target: Learner): Promise<boolean> {
+    setDeletedLearner(target);
+    const isDeleted = await menu.deleteLearner(target);
+    if (isDeleted && navigation.isFocused()) {
+      navigation.goBack();
+    }
+    return isDeleted;
+  }
+
   if (!learner) {
     return null;
   }
-  return {
-    ...grid,
-    learner,
-    otherLearnerNames: state.learners
-      .filter(({ id }) => id !== learnerId)
-      .map(({ displayName }) => displayName),
-    activeSheet,
-    openSheet: setActiveSheet,
-    closeSheet: () => setActiveSheet(null),
-    saveName: (name) => store.commit(() => renameLearner(learner, name)),
-    deleteLearner: async () => {
-      setDeletedLearner(learner);
-      const isDeleted = await reportSave(store.deleteLearner(learner));
-      if (isDeleted && navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
-    openProcedure,
-  };
+  return { ...grid, learner, menu: { ...menu, deleteLearner: deleteAndGoBack }, openProcedure };
 }

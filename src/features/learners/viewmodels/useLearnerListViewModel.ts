@@ -8,12 +8,14 @@ import {
 import type { Learner } from '../../../domain/records';
 import { useShopStore } from '../../../shared/contexts';
 import { useFocusedShopState } from '../../../shared/hooks/useShopState';
+import { type LearnerMenu, useLearnerMenu } from '../../../shared/learners/useLearnerMenu';
 import { useRootNavigation } from '../../../shared/routes';
 
 interface LearnerListViewModel {
   learners: readonly Learner[];
   /** A row calls this itself, so that only the rows on screen are counted. */
   getSummary: (learnerId: string) => ProgressSummary;
+  menu: LearnerMenu;
   isAddSheetOpen: boolean;
   openAddSheet: () => void;
   closeAddSheet: () => void;
@@ -25,6 +27,7 @@ export function useLearnerListViewModel(): LearnerListViewModel {
   const navigation = useRootNavigation();
   const store = useShopStore();
   const state = useFocusedShopState();
+  const menu = useLearnerMenu();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const getSummary = useMemo(() => {
     const procedures = listTrainableProcedures(state);
@@ -34,6 +37,7 @@ export function useLearnerListViewModel(): LearnerListViewModel {
   return {
     learners: state.learners,
     getSummary,
+    menu,
     isAddSheetOpen,
     openAddSheet: () => setIsAddSheetOpen(true),
     closeAddSheet: () => setIsAddSheetOpen(false),

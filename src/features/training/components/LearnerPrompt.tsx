@@ -4,8 +4,10 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ListGroup, ListRow } from '../../../shared/components/ListRow';
+import { AddLearnerSheet } from '../../../shared/learners/AddLearnerSheet';
+import { LearnerMenuRow } from '../../../shared/learners/LearnerMenuRow';
+import { LearnerSheets } from '../../../shared/learners/LearnerSheets';
 import type { LearnerSelection } from '../viewmodels/useLearnerSelection';
-import { AddLearnerSheet } from './AddLearnerSheet';
 
 /** Fills a screen's body while there is no current learner. */
 export function LearnerPrompt({ selection }: { selection: LearnerSelection }): ReactElement {
@@ -22,12 +24,18 @@ export function LearnerPrompt({ selection }: { selection: LearnerSelection }): R
       {hasLearners && (
         <ListGroup>
           {selection.learners.map((learner) => (
-            <ListRow
+            <LearnerMenuRow
               key={learner.id}
-              title={learner.displayName}
-              leading={<Avatar name={learner.displayName} />}
-              onPress={() => selection.selectLearner(learner)}
-            />
+              learner={learner}
+              onOpenMenu={() => selection.menu.openSheet('menu', learner)}
+            >
+              <ListRow
+                title={learner.displayName}
+                leading={<Avatar name={learner.displayName} />}
+                trailing={null}
+                onPress={() => selection.selectLearner(learner)}
+              />
+            </LearnerMenuRow>
           ))}
         </ListGroup>
       )}
@@ -37,7 +45,10 @@ export function LearnerPrompt({ selection }: { selection: LearnerSelection }): R
         label={t('common.newLearner')}
         onPress={() => setIsAdding(true)}
       />
-      {isAdding && <AddLearnerSheet selection={selection} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <AddLearnerSheet onSubmit={selection.addLearner} onClose={() => setIsAdding(false)} />
+      )}
+      <LearnerSheets menu={selection.menu} />
     </EmptyState>
   );
 }

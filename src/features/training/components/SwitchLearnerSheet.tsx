@@ -5,8 +5,9 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { Button } from '../../../shared/components/Button';
 import { SelectionRow } from '../../../shared/components/SelectionRow';
 import { BottomSheet } from '../../../shared/components/sheets/BottomSheet';
+import { AddLearnerSheet } from '../../../shared/learners/AddLearnerSheet';
+import { LearnerMenuRow } from '../../../shared/learners/LearnerMenuRow';
 import type { LearnerSelection } from '../viewmodels/useLearnerSelection';
-import { AddLearnerSheet } from './AddLearnerSheet';
 
 interface SwitchLearnerSheetProps {
   currentLearnerId: string;
@@ -24,7 +25,7 @@ export function SwitchLearnerSheet({
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
   if (isAdding) {
-    return <AddLearnerSheet selection={selection} onClose={onClose} />;
+    return <AddLearnerSheet onSubmit={selection.addLearner} onClose={onClose} />;
   }
 
   const title = t('training.learner.question');
@@ -51,17 +52,25 @@ export function SwitchLearnerSheet({
     <BottomSheet title={title} footer={footer} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
         {selection.learners.map((learner) => (
-          <SelectionRow
+          <LearnerMenuRow
             key={learner.id}
-            kind="radio"
-            title={learner.displayName}
-            leading={<Avatar name={learner.displayName} />}
-            isSelected={learner.id === currentLearnerId}
-            onPress={() => {
+            learner={learner}
+            onOpenMenu={() => {
               onClose();
-              selection.selectLearner(learner);
+              selection.menu.openSheet('menu', learner);
             }}
-          />
+          >
+            <SelectionRow
+              kind="radio"
+              title={learner.displayName}
+              leading={<Avatar name={learner.displayName} />}
+              isSelected={learner.id === currentLearnerId}
+              onPress={() => {
+                onClose();
+                selection.selectLearner(learner);
+              }}
+            />
+          </LearnerMenuRow>
         ))}
       </View>
     </BottomSheet>

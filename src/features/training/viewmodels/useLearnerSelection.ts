@@ -5,9 +5,11 @@ import { updateSettings } from '../../../domain/settings';
 import { useShopStore } from '../../../shared/contexts';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
 import { useShopState } from '../../../shared/hooks/useShopState';
+import { type LearnerMenu, useLearnerMenu } from '../../../shared/learners/useLearnerMenu';
 
 export interface LearnerSelection {
   learners: readonly Learner[];
+  menu: LearnerMenu;
   selectLearner: (learner: Learner) => void;
   /** Stores a new learner as the current one. Rejects if the commit fails. */
   addLearner: (name: string) => Promise<void>;
@@ -18,6 +20,7 @@ export function useLearnerSelection(onSelect?: (learner: Learner) => void): Lear
   const store = useShopStore();
   const reportSave = useSaveReporter();
   const learners = useShopState((state) => state.learners);
+  const menu = useLearnerMenu();
 
   function selectLearner(learner: Learner): void {
     void reportSave(
@@ -40,5 +43,5 @@ export function useLearnerSelection(onSelect?: (learner: Learner) => void): Lear
     onSelect?.(learner);
   }
 
-  return { learners, selectLearner, addLearner };
+  return { learners, menu, selectLearner, addLearner };
 }

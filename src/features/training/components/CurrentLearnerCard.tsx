@@ -12,25 +12,25 @@ import { Typography } from '../../../shared/components/Typography';
 import { joinDetails } from '../../../shared/i18n/displayText';
 import { MIN_TOUCH_SIZE, SPACING, usePalette } from '../../../shared/theme';
 
-interface LearnerCardProps {
+interface CurrentLearnerCardProps {
   learner: Learner;
   entriesByFilter: TrainingEntriesByFilter;
   onSwitch: () => void;
 }
 
-export function LearnerCard({
+export function CurrentLearnerCard({
   learner,
   entriesByFilter,
   onSwitch,
-}: LearnerCardProps): ReactElement {
+}: CurrentLearnerCardProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { all, toLearn, toReview } = entriesByFilter;
   const learnedCount = all.length - toLearn.length;
-  const learnedText = t('training.learner.learnedCount', { learnedCount, total: all.length });
+  const learnedText = t('learners.progress', { learnedCount, total: all.length });
   const summary = joinDetails([
     all.length > 0 ? learnedText : t('training.learner.nothingToLearn'),
-    toReview.length > 0 && t('training.learner.reviewCount', { reviewCount: toReview.length }),
+    toReview.length > 0 && t('learners.toReview', { reviewCount: toReview.length }),
   ]);
 
   return (
