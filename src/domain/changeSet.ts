@@ -1,4 +1,5 @@
-import { COLLECTIONS, RECORD_SCHEMAS, type RecordSet } from './records';
+import { COLLECTIONS, type RecordSet } from './records';
+import { validateRecord } from './recordValidation';
 
 /** The records that one atomic commit writes. Removals apply before puts. */
 export interface ChangeSet {
@@ -21,7 +22,7 @@ export function isEmptyChangeSet({ put, remove }: ChangeSet): boolean {
 /** Throws a ZodError if `changes` would store a record that a restore would refuse. */
 export function validateChangeSet({ put }: ChangeSet): void {
   for (const collection of COLLECTIONS) {
-    put?.[collection]?.forEach((record) => RECORD_SCHEMAS[collection].parse(record));
+    put?.[collection]?.forEach((record) => validateRecord(collection, record));
   }
 }
 
