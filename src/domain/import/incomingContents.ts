@@ -19,7 +19,7 @@ export function groupIncomingContents(records: RecordSet): ProcedureContent[] {
     .map((procedure) => {
       const steps = (stepsByProcedureId.get(procedure.id) ?? [])
         .sort((first, second) => first.index - second.index)
-        .map((step, index) => ({ ...step, index }));
+        .map((step, index) => (step.index === index ? step : { ...step, index }));
       return {
         procedure,
         steps,

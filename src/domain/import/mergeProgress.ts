@@ -45,5 +45,7 @@ export function rebaseProgress(
   const procedureRevision = isCurrent
     ? keptRevision
     : Math.min(progress.procedureRevision, keptRevision - 1);
-  return { ...progress, procedureRevision };
+  return procedureRevision === progress.procedureRevision
+    ? progress
+    : { ...progress, procedureRevision };
 }

@@ -119,10 +119,10 @@ export function planLearning(input: LearningInput): ChangeSet {
   ): Item[] {
     return items
       .filter((item) => !choices.skippedProcedureIds.has(item.procedureId))
-      .map((item) => ({
-        ...item,
-        learnerId: localIdByIncomingId.get(item.learnerId) ?? item.learnerId,
-      }));
+      .map((item) => {
+        const learnerId = localIdByIncomingId.get(item.learnerId);
+        return learnerId ? { ...item, learnerId } : item;
+      });
   }
 
   const distinctLearners = records.learners.filter(({ id }) => !localIdByIncomingId.has(id));

@@ -1,18 +1,18 @@
-import type { z } from 'zod';
+import { ZodError } from 'zod';
 import { groupBy } from '../collections';
 import { MAX_STEP_MEDIA_COUNT } from '../limits';
 import {
   type Collection,
   COLLECTIONS,
   getRecordKey,
-  RECORD_SCHEMAS,
   type RecordByCollection,
   type RecordSet,
   type StoredRecord,
 } from '../records';
+import { parseRecord } from '../recordValidation';
 import { ImportError } from './ImportError';
 
-function createSchemaError(collection: Collection, { issues, message }: z.ZodError): ImportError {
+function createSchemaError(collection: Collection, { issues, message }: ZodError): ImportError {
   const isFileTooLarge = issues.some(({ code, path }) => code === 'too_big' && path[0] === 'bytes');
   return new ImportError(
     isFileTooLarge ? 'tooLarge' : 'damaged',
@@ -25,13 +25,11 @@ export function parseRecords<C extends Collection>(
   collection: C,
   values: readonly unknown[],
 ): RecordByCollection[C][] {
-  return values.map((value) => {
-    const result = RECORD_SCHEMAS[collection].safeParse(value);
-    if (!result.success) {
-      throw createSchemaError(collection, result.error);
-    }
-    return result.data;
-  });
+  try {
+    return values.map((value) => parseRecord(collection, value));
+  } catch (error) {
+    throw error instanceof ZodError ? createSchemaError(collection, error) : error;
+  }
 }
 
 function collectKeys(collection: Collection, records: readonly StoredRecord[]): Set<string> {
