@@ -33,7 +33,7 @@ async function openMergeReview(page: Page, t: TFunction) {
     await createBackupFile({ contents: [content], learners: [buildLearner()] }),
   );
   await replaceAll(page, t);
-  await getButton(page, t('backup.restore.openLibrary')).click();
+  await getButton(page, t('importing.openLibrary')).click();
   const contents = [editedContent, buildContent({ title: 'Mop the floor' })];
   await openFile(page, t, await createBackupFile({ contents, learners: [buildLearner()] }));
   await getButton(page, t('backup.restore.merge.action')).click();

@@ -192,7 +192,7 @@ const receiveScenes: Scene[] = [
     async open(page, t) {
       await receiveFromOtherPhone(page, t);
       await getReceiveButton(page, t).click();
-      await getButton(page, t('transfer.receive.openLibrary')).waitFor();
+      await getButton(page, t('importing.openLibrary')).waitFor();
     },
   },
 ];

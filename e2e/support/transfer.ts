@@ -60,7 +60,7 @@ export async function pairPhones(sender: Page, receiver: Page, t: TFunction) {
 /** Presses the button named `buttonName`, then confirms stopping the transfer. */
 export async function stopTransfer(page: Page, t: TFunction, buttonName: string) {
   await getButton(page, buttonName).click();
-  await getButton(page, t('transfer.stop.confirm')).click();
+  await getButton(page, t('importing.stop.confirm')).click();
 }
 
 /** Edits a procedure from the Library, and returns there. */

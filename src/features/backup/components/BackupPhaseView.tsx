@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarHeader } from '../../../shared/components/BarHeader';
 import { Button } from '../../../shared/components/Button';
+import { ByteProgressPanel } from '../../../shared/tasks/ByteProgressPanel';
+import { ProgressView } from '../../../shared/tasks/ProgressView';
+import { StatusView } from '../../../shared/tasks/StatusView';
 import type { BackupViewModel } from '../viewmodels/useBackupViewModel';
 import { BackupResultView } from './BackupResultView';
 import { BackupStartView } from './BackupStartView';
-import { ProgressView } from './ProgressView';
-import { StatusView } from './StatusView';
 
 export function BackupPhaseView({ viewModel }: { viewModel: BackupViewModel }): ReactElement {
   const { t } = useTranslation();
@@ -32,18 +33,21 @@ export function BackupPhaseView({ viewModel }: { viewModel: BackupViewModel }): 
           header={header}
           icon="download"
           title={t('backup.export.writing.title')}
-          label={t('backup.export.writing.label')}
-          progress={state.progress}
+          message={t('backup.keepOpen')}
           onCancel={returnToStart}
-        />
+        >
+          {state.progress && (
+            <ByteProgressPanel label={t('backup.export.writing.label')} {...state.progress} />
+          )}
+        </ProgressView>
       );
     case 'handingOver':
       return (
         <ProgressView
           header={header}
-          icon="download"
-          title={t('backup.export.writing.title')}
-          label={t('backup.export.handingOver')}
+          icon="folder"
+          title={t('backup.export.handingOver')}
+          message={t('backup.keepOpen')}
         />
       );
     case 'done':

@@ -5,8 +5,8 @@ import { ListGroup, ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
 import { joinDetails } from '../../../shared/i18n/displayText';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { SuccessView } from '../../../shared/tasks/StatusView';
 import type { ExportedBackup } from '../services/exportBackup';
-import { StatusView } from './StatusView';
 
 interface BackupResultViewProps {
   header: ReactNode;
@@ -19,11 +19,8 @@ export function BackupResultView({ header, backup, onDone }: BackupResultViewPro
   const { formatByteCount, formatDateTime } = useFormatters();
   const { destination, fileName, createdAt, byteCount, missingFileCount } = backup;
   return (
-    <StatusView
+    <SuccessView
       header={header}
-      variant="result"
-      icon="check"
-      tone="success"
       title={t(`backup.export.done.${destination}.title`)}
       message={t(`backup.export.done.${destination}.message`)}
       footer={<Button label={t('common.done')} onPress={onDone} />}
@@ -42,6 +39,6 @@ export function BackupResultView({ header, backup, onDone }: BackupResultViewPro
           message={t('backup.export.missingFiles', { count: missingFileCount })}
         />
       )}
-    </StatusView>
+    </SuccessView>
   );
 }

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import type { IconName } from '../../../shared/components/Icon';
 import { Notice } from '../../../shared/components/Notice';
-import { ImportSummaryList } from '../../../shared/importing/ImportSummaryList';
+import { ImportResultView } from '../../../shared/importing/ImportResultView';
+import { ByteProgressPanel } from '../../../shared/tasks/ByteProgressPanel';
+import { ProgressView } from '../../../shared/tasks/ProgressView';
+import { StatusView } from '../../../shared/tasks/StatusView';
 import type { StagedBackup } from '../services/stageBackup';
 import type { FailureReason } from '../viewmodels/failureReason';
 import type { RestoreFlow } from '../viewmodels/useRestoreFlow';
-import { ProgressView } from './ProgressView';
 import { RestoreStartView } from './RestoreStartView';
-import { StatusView } from './StatusView';
 
 const ICON_BY_FAILURE_REASON: Record<FailureReason, IconName> = {
   damaged: 'alert-circle',
@@ -54,10 +55,13 @@ export function RestorePhaseView({
           header={header}
           icon="shield"
           title={t('backup.restore.checking.title')}
-          label={t('backup.restore.checking.label')}
-          progress={state.progress}
+          message={t('backup.keepOpen')}
           onCancel={cancel}
-        />
+        >
+          {state.progress && (
+            <ByteProgressPanel label={t('backup.restore.checking.label')} {...state.progress} />
+          )}
+        </ProgressView>
       );
     case 'ready':
       return renderChoice(state.backup);
@@ -65,23 +69,19 @@ export function RestorePhaseView({
       return (
         <ProgressView
           header={header}
-          icon="upload"
+          icon="save"
           title={t('backup.restore.restoring.title')}
-          label={t('backup.restore.restoring.label')}
+          message={t('backup.restore.restoring.message')}
         />
       );
     case 'done':
       return (
-        <StatusView
+        <ImportResultView
           header={header}
-          variant="result"
-          icon="check"
-          tone="success"
           title={t('backup.restore.done')}
-          footer={<Button label={t('backup.restore.openLibrary')} onPress={onDone} />}
-        >
-          <ImportSummaryList summary={state.summary} />
-        </StatusView>
+          summary={state.summary}
+          onOpenLibrary={onDone}
+        />
       );
     case 'failed':
       return (

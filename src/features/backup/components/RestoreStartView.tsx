@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListGroup, ListRow } from '../../../shared/components/ListRow';
-import { StatusView } from './StatusView';
+import { StatusView } from '../../../shared/tasks/StatusView';
 
 interface RestoreStartViewProps {
   header: ReactNode;

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StopSheet } from '../../../shared/tasks/StopSheet';
 import { BackupPhaseView } from '../components/BackupPhaseView';
-import { LeaveGuard } from '../components/LeaveGuard';
 import { useBackupViewModel } from '../viewmodels/useBackupViewModel';
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const viewModel = useBackupViewModel();
-  const { phase } = viewModel.state;
 
   return (
     <>
       <BackupPhaseView viewModel={viewModel} />
-      {(phase === 'writing' || phase === 'handingOver') && (
-        <LeaveGuard
-          title={t('backup.export.leave.title')}
-          message={t('backup.export.leave.message')}
-        />
-      )}
+      <StopSheet
+        title={t('backup.export.stop.title')}
+        message={t('backup.export.stop.message')}
+        confirmation={viewModel.stopConfirmation}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BarHeader } from '../../../shared/components/BarHeader';
 import { Notice } from '../../../shared/components/Notice';
 import { ImportReviewView } from '../../../shared/importing/ImportReviewView';
-import { LeaveGuard } from '../components/LeaveGuard';
+import { StopSheet } from '../../../shared/tasks/StopSheet';
 import { RestoreChoiceView } from '../components/RestoreChoiceView';
 import { RestorePhaseView } from '../components/RestorePhaseView';
 import { useRestoreViewModel } from '../viewmodels/useRestoreViewModel';
@@ -12,7 +12,6 @@ export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
   const viewModel = useRestoreViewModel();
   const { flow, mergePreview } = viewModel;
-  const { phase } = flow.state;
   const header = <BarHeader title={t('backup.restore.title')} />;
 
   return (
@@ -34,7 +33,7 @@ export function RestoreScreen(): ReactElement {
         <RestorePhaseView
           header={header}
           flow={flow}
-          failureAssurance={t('backup.restore.nothingChanged')}
+          failureAssurance={t('importing.nothingChanged')}
           onDone={viewModel.openLibrary}
           renderChoice={(backup) => (
             <RestoreChoiceView
@@ -47,13 +46,11 @@ export function RestoreScreen(): ReactElement {
           )}
         />
       )}
-      {(phase === 'checking' || phase === 'restoring' || mergePreview !== null) && (
-        <LeaveGuard
-          title={t('backup.restore.leaveTitle')}
-          message={t('backup.restore.nothingChanged')}
-          isLocked={phase === 'restoring'}
-        />
-      )}
+      <StopSheet
+        title={t('backup.restore.stopTitle')}
+        message={t('importing.nothingChanged')}
+        confirmation={viewModel.stopConfirmation}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../../data/frames/byteStreams';
-import type { ByteProgress } from '../../../shared/importing/ByteProgressPanel';
+import type { ByteProgress } from '../../../shared/tasks/ByteProgressPanel';
 
 export interface TaskMonitor {
   /** Aborting rejects the task at its next read. */

@@ -6,8 +6,12 @@ import { useToast } from '../../../shared/components/ToastProvider';
 import { useServices, useShopStore } from '../../../shared/contexts';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
 import { useFocusedShopState } from '../../../shared/hooks/useShopState';
-import type { ByteProgress } from '../../../shared/importing/ByteProgressPanel';
 import { useRootNavigation } from '../../../shared/routes';
+import type { ByteProgress } from '../../../shared/tasks/ByteProgressPanel';
+import {
+  type StopConfirmation,
+  useStopConfirmation,
+} from '../../../shared/tasks/useStopConfirmation';
 import {
   type BackupDestination,
   exportBackup,
@@ -28,6 +32,7 @@ export interface BackupViewModel {
   totals: ShopTotals;
   isShopEmpty: boolean;
   lastBackupAt: string | null;
+  stopConfirmation: StopConfirmation;
   startBackup: (destination: BackupDestination) => void;
   /** Cancels a backup in progress, or leaves a failure. */
   returnToStart: () => void;
@@ -44,6 +49,8 @@ export function useBackupViewModel(): BackupViewModel {
   const reportSave = useSaveReporter();
   const totals = useMemo(() => getShopTotals(shopState), [shopState]);
   const { state, runTask, resetState } = useTaskState<BackupState>({ phase: 'idle' });
+  const isRunning = state.phase === 'writing' || state.phase === 'handingOver';
+  const stopConfirmation = useStopConfirmation(isRunning ? 'confirm' : 'allow', resetState);
 
   function startBackup(destination: BackupDestination): void {
     void runTask(async (signal, publishState) => {
@@ -74,6 +81,7 @@ export function useBackupViewModel(): BackupViewModel {
     totals,
     isShopEmpty: totals.procedureCount + totals.learnerCount + shopState.categories.length === 0,
     lastBackupAt: shopState.settings.lastBackupAt,
+    stopConfirmation,
     startBackup,
     returnToStart: resetState,
     close: () => navigation.goBack(),

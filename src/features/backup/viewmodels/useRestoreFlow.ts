@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ImportSummary } from '../../../domain/import/planImport';
 import { useServices } from '../../../shared/contexts';
-import type { ByteProgress } from '../../../shared/importing/ByteProgressPanel';
+import type { ByteProgress } from '../../../shared/tasks/ByteProgressPanel';
 import { stageBackup, type StagedBackup } from '../services/stageBackup';
 import { type FailureReason, getFailureReason } from './failureReason';
 import { useTaskState } from './useTaskState';

@@ -10,6 +10,11 @@ import { getShopTotals, type ShopTotals } from '../../../domain/shopTotals';
 import { useShopStore } from '../../../shared/contexts';
 import { useFocusedShopState } from '../../../shared/hooks/useShopState';
 import { useRootNavigation } from '../../../shared/routes';
+import {
+  type StopConfirmation,
+  type StopPolicy,
+  useStopConfirmation,
+} from '../../../shared/tasks/useStopConfirmation';
 import { replaceAllWithBackup, type StagedBackup } from '../services/stageBackup';
 import { type RestoreFlow, useRestoreFlow } from './useRestoreFlow';
 
@@ -18,11 +23,19 @@ export interface RestoreViewModel {
   phoneTotals: ShopTotals;
   /** Set while the user answers a merge's questions. */
   mergePreview: ImportPreview | null;
+  stopConfirmation: StopConfirmation;
   startMerge: (backup: StagedBackup) => void;
   submitMerge: (choices: ImportChoices) => void;
   closeMergeReview: () => void;
   replaceAll: () => void;
   openLibrary: () => void;
+}
+
+function getStopPolicy({ state }: RestoreFlow, isReviewing: boolean): StopPolicy {
+  if (state.phase === 'restoring') {
+    return 'refuse';
+  }
+  return state.phase === 'checking' || isReviewing ? 'confirm' : 'allow';
 }
 
 export function useRestoreViewModel(): RestoreViewModel {
@@ -32,6 +45,8 @@ export function useRestoreViewModel(): RestoreViewModel {
   const phoneTotals = useMemo(() => getShopTotals(shopState), [shopState]);
   const flow = useRestoreFlow();
   const [mergePreview, setMergePreview] = useState<ImportPreview | null>(null);
+  const stopPolicy = getStopPolicy(flow, mergePreview !== null);
+  const stopConfirmation = useStopConfirmation(stopPolicy, flow.cancel);
 
   function submitMerge(choices: ImportChoices): void {
     setMergePreview(null);
@@ -53,6 +68,7 @@ export function useRestoreViewModel(): RestoreViewModel {
     flow,
     phoneTotals,
     mergePreview,
+    stopConfirmation,
     startMerge,
     submitMerge,
     closeMergeReview: () => setMergePreview(null),

@@ -10,9 +10,9 @@ import { ScrollBody } from '../../../shared/components/ScreenFrame';
 import { Typography } from '../../../shared/components/Typography';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatClock } from '../../../shared/i18n/formatters';
+import { PhaseFrame } from '../../../shared/tasks/PhaseFrame';
 import { createStyleHook, RADIUS, SPACING, usePalette } from '../../../shared/theme';
 import type { ShareState } from '../services/runShare';
-import { PhaseFrame } from './PhaseFrame';
 
 const MAX_CODE_SIZE = 264;
 const MIN_CODE_SIZE = 200;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Panel } from '../../../shared/components/Panel';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Typography } from '../../../shared/components/Typography';
-import { ByteProgressPanel } from '../../../shared/importing/ByteProgressPanel';
+import { ByteProgressPanel } from '../../../shared/tasks/ByteProgressPanel';
 import { SPACING } from '../../../shared/theme';
 import type { TransferProgress } from '../services/transferTask';
 

@@ -9,9 +9,9 @@ import { ScreenFrame } from '../../../shared/components/ScreenFrame';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { SelectionRow } from '../../../shared/components/SelectionRow';
 import { Typography } from '../../../shared/components/Typography';
+import { PhaseFrame } from '../../../shared/tasks/PhaseFrame';
 import { SPACING } from '../../../shared/theme';
 import type { ShareForm } from '../viewmodels/useShareForm';
-import { PhaseFrame } from './PhaseFrame';
 import { ProcedureChoice } from './ProcedureChoice';
 import { ShareOptions } from './ShareOptions';
 

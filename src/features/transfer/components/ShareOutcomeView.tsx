@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { StatTiles } from '../../../shared/components/StatTiles';
+import { StatusView, SuccessView } from '../../../shared/tasks/StatusView';
 import type { ShareState } from '../services/runShare';
 import { getFailureMessage } from './failureMessages';
-import { OutcomeView } from './OutcomeView';
 
 const COUNT_NAMES = ['takenCount', 'unchangedCount', 'declinedCount'] as const;
 
@@ -28,11 +28,8 @@ export function ShareOutcomeView({
 
   if (state.phase === 'done') {
     return (
-      <OutcomeView
+      <SuccessView
         header={header}
-        variant="result"
-        icon="check"
-        tone="success"
         title={t('transfer.share.done')}
         message={t('transfer.share.doneMessage', { name: state.peerName })}
         footer={
@@ -48,14 +45,14 @@ export function ShareOutcomeView({
             label: t(`transfer.share.counts.${name}`),
           }))}
         />
-      </OutcomeView>
+      </SuccessView>
     );
   }
 
   const { failure } = state;
   const retryLabel = t(failure === 'codeExpired' ? 'transfer.pair.newCode' : 'common.tryAgain');
   return (
-    <OutcomeView
+    <StatusView
       header={header}
       {...getFailureMessage(t, 'sender', failure)}
       footer={
@@ -66,7 +63,7 @@ export function ShareOutcomeView({
             onPress={onChangeSelection}
           />
           {failure !== 'tooLarge' && (
-            <Button icon="refresh-cw" label={retryLabel} onPress={onShareAgain} />
+            <Button icon="rotate-ccw" label={retryLabel} onPress={onShareAgain} />
           )}
         </ButtonRow>
       }

@@ -32,11 +32,6 @@ const MESSAGE_NAMES: Record<Role, Partial<Record<TransferFailure, MessageName>>>
   },
 };
 
-const FALLBACK_MESSAGE_NAMES = {
-  sender: 'sharingInterrupted',
-  receiver: 'receivingInterrupted',
-} as const;
-
 const ICON_BY_FAILURE: Partial<Record<TransferFailure, IconName>> = {
   noWifi: 'wifi-off',
   unreachable: 'wifi-off',
@@ -63,7 +58,7 @@ export function getFailureMessage(
   role: Role,
   failure: TransferFailure,
 ): StatusMessageProps {
-  const name = MESSAGE_NAMES[role][failure] ?? FALLBACK_MESSAGE_NAMES[role];
+  const name = MESSAGE_NAMES[role][failure] ?? 'interrupted';
   return {
     icon: ICON_BY_FAILURE[failure] ?? 'alert-circle',
     tone: BENIGN_FAILURES.includes(failure) ? 'accent' : 'danger',

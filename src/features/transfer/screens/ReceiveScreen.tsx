@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarHeader } from '../../../shared/components/BarHeader';
-import { ActivityView } from '../components/ActivityView';
-import { ReceiveOutcomeView } from '../components/ReceiveOutcomeView';
+import { ImportResultView } from '../../../shared/importing/ImportResultView';
+import { ProgressView } from '../../../shared/tasks/ProgressView';
+import { StopSheet } from '../../../shared/tasks/StopSheet';
+import { ProgressPanels } from '../components/ProgressPanels';
+import { ReceiveFailureView } from '../components/ReceiveFailureView';
 import { ReceiveReviewView } from '../components/ReceiveReviewView';
-import { StopTransferSheet } from '../components/StopTransferSheet';
 import { useReceiveViewModel } from '../viewmodels/useReceiveViewModel';
 
 export function ReceiveScreen(): ReactElement {
@@ -23,7 +25,7 @@ export function ReceiveScreen(): ReactElement {
     switch (state.phase) {
       case 'connecting':
         return (
-          <ActivityView
+          <ProgressView
             header={header}
             icon="wifi"
             title={t('transfer.receive.connecting', { name: peerName })}
@@ -35,18 +37,19 @@ export function ReceiveScreen(): ReactElement {
         return <ReceiveReviewView header={header} state={state} />;
       case 'transferring':
         return (
-          <ActivityView
+          <ProgressView
             header={header}
             icon="download"
             title={t('transfer.receive.receiving')}
             message={t('transfer.progress.keepOpen')}
-            progress={state.progress}
             onCancel={stopConfirmation.requestStop}
-          />
+          >
+            {state.progress.totalByteCount > 0 && <ProgressPanels progress={state.progress} />}
+          </ProgressView>
         );
       case 'saving':
         return (
-          <ActivityView
+          <ProgressView
             header={header}
             icon="save"
             title={t('transfer.receive.saving')}
@@ -54,14 +57,21 @@ export function ReceiveScreen(): ReactElement {
           />
         );
       case 'done':
+        return (
+          <ImportResultView
+            header={header}
+            title={t('transfer.receive.done')}
+            summary={state.summary}
+            onOpenLibrary={openLibrary}
+          />
+        );
       case 'failed':
         return (
-          <ReceiveOutcomeView
+          <ReceiveFailureView
             header={header}
-            state={state}
+            failure={state.failure}
             onRetry={startReceiving}
             onScanAgain={returnToScanner}
-            onOpenLibrary={openLibrary}
           />
         );
     }
@@ -70,7 +80,11 @@ export function ReceiveScreen(): ReactElement {
   return (
     <>
       {renderPhase()}
-      <StopTransferSheet {...stopConfirmation} />
+      <StopSheet
+        title={t('transfer.stop.title')}
+        message={t('transfer.stop.message')}
+        confirmation={stopConfirmation}
+      />
     </>
   );
 }

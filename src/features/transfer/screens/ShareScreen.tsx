@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarHeader } from '../../../shared/components/BarHeader';
-import { ActivityView } from '../components/ActivityView';
+import { ProgressView } from '../../../shared/tasks/ProgressView';
+import { StopSheet } from '../../../shared/tasks/StopSheet';
 import { PairCodeView } from '../components/PairCodeView';
+import { ProgressPanels } from '../components/ProgressPanels';
 import { ShareFormView } from '../components/ShareFormView';
 import { ShareOutcomeView } from '../components/ShareOutcomeView';
-import { StopTransferSheet } from '../components/StopTransferSheet';
 import { useShareViewModel } from '../viewmodels/useShareViewModel';
 
 export function ShareScreen(): ReactElement {
@@ -37,7 +38,7 @@ export function ShareScreen(): ReactElement {
         return <PairCodeView header={header} state={state} onCancel={returnToForm} />;
       case 'reviewing':
         return (
-          <ActivityView
+          <ProgressView
             header={header}
             icon="smartphone"
             title={t('transfer.share.connected', { name: state.peerName })}
@@ -47,14 +48,15 @@ export function ShareScreen(): ReactElement {
         );
       case 'transferring':
         return (
-          <ActivityView
+          <ProgressView
             header={header}
             icon="upload"
             title={t('transfer.share.sending', { name: state.peerName })}
             message={t('transfer.progress.keepOpen')}
-            progress={state.progress}
             onCancel={stopConfirmation.requestStop}
-          />
+          >
+            {state.progress.totalByteCount > 0 && <ProgressPanels progress={state.progress} />}
+          </ProgressView>
         );
       case 'done':
       case 'failed':
@@ -73,7 +75,11 @@ export function ShareScreen(): ReactElement {
   return (
     <>
       {renderPhase()}
-      <StopTransferSheet {...stopConfirmation} />
+      <StopSheet
+        title={t('transfer.stop.title')}
+        message={t('transfer.stop.message')}
+        confirmation={stopConfirmation}
+      />
     </>
   );
 }

@@ -1,8 +1,21 @@
 import { useCallback, useEffect } from 'react';
 import { useRootNavigation, useRouteParams } from '../../../shared/routes';
+import {
+  type StopConfirmation,
+  type StopPolicy,
+  useStopConfirmation,
+} from '../../../shared/tasks/useStopConfirmation';
 import { type ReceiveState, runReceive } from '../services/runReceive';
-import { type StopConfirmation, useStopConfirmation } from './useStopConfirmation';
 import { useTransferTask } from './useTransferTask';
+
+const STOP_POLICY_BY_PHASE: Record<ReceiveState['phase'], StopPolicy> = {
+  connecting: 'allow',
+  reviewing: 'confirm',
+  transferring: 'confirm',
+  saving: 'refuse',
+  done: 'allow',
+  failed: 'allow',
+};
 
 interface ReceiveViewModel {
   state: ReceiveState;
@@ -18,12 +31,7 @@ export function useReceiveViewModel(): ReceiveViewModel {
   const { pairCode } = useRouteParams<'Receive'>();
   const [taskState, { startTask, cancelTask }] = useTransferTask<ReceiveState>();
   const state = taskState ?? { phase: 'connecting' };
-  const isCancellable = state.phase === 'reviewing' || state.phase === 'transferring';
-  const stopConfirmation = useStopConfirmation({
-    isConnected: isCancellable || state.phase === 'saving',
-    isCancellable,
-    cancelTransfer: cancelTask,
-  });
+  const stopConfirmation = useStopConfirmation(STOP_POLICY_BY_PHASE[state.phase], cancelTask);
 
   const startReceiving = useCallback(
     () => startTask((context) => runReceive(context, pairCode)),

@@ -1,7 +1,10 @@
 import { useRootNavigation, useRouteParams } from '../../../shared/routes';
+import {
+  type StopConfirmation,
+  useStopConfirmation,
+} from '../../../shared/tasks/useStopConfirmation';
 import { runShare, type ShareState } from '../services/runShare';
 import { type ShareForm, useShareForm } from './useShareForm';
-import { type StopConfirmation, useStopConfirmation } from './useStopConfirmation';
 import { useTransferTask } from './useTransferTask';
 
 interface ShareViewModel {
@@ -20,11 +23,7 @@ export function useShareViewModel(): ShareViewModel {
   const form = useShareForm(useRouteParams<'Share'>().procedureId);
   const [state, { startTask, cancelTask, discardTask }] = useTransferTask<ShareState>();
   const isConnected = state?.phase === 'reviewing' || state?.phase === 'transferring';
-  const stopConfirmation = useStopConfirmation({
-    isConnected,
-    isCancellable: isConnected,
-    cancelTransfer: cancelTask,
-  });
+  const stopConfirmation = useStopConfirmation(isConnected ? 'confirm' : 'allow', cancelTask);
 
   return {
     form,

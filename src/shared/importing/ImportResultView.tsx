@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportSummary } from '../../domain/import/planImport';
+import { Button } from '../components/Button';
 import { ListGroup, ListRow } from '../components/ListRow';
 import { Typography } from '../components/Typography';
+import { SuccessView } from '../tasks/StatusView';
 
 const SUMMARY_ROWS = [
   { name: 'add', icon: 'plus', tone: 'success' },
@@ -15,8 +17,20 @@ const SUMMARY_ROWS = [
   { name: 'missingFiles', icon: 'image', tone: 'danger' },
 ] as const;
 
+interface ImportResultViewProps {
+  header: ReactNode;
+  title: string;
+  summary: ImportSummary;
+  onOpenLibrary: () => void;
+}
+
 /** What an import did, one row for each count that is not zero. */
-export function ImportSummaryList({ summary }: { summary: ImportSummary }): ReactElement | null {
+export function ImportResultView({
+  header,
+  title,
+  summary,
+  onOpenLibrary,
+}: ImportResultViewProps): ReactElement {
   const { t } = useTranslation();
   const counts = {
     ...summary.procedureCountByAction,
@@ -32,5 +46,11 @@ export function ImportSummaryList({ summary }: { summary: ImportSummary }): Reac
       trailing={<Typography variant="barTitle">{counts[name]}</Typography>}
     />
   ));
-  return rows.length > 0 ? <ListGroup>{rows}</ListGroup> : null;
+  const footer = <Button label={t('importing.openLibrary')} onPress={onOpenLibrary} />;
+
+  return (
+    <SuccessView header={header} title={title} footer={footer}>
+      {rows.length > 0 && <ListGroup>{rows}</ListGroup>}
+    </SuccessView>
+  );
 }
