@@ -91,12 +91,34 @@ describe('react-native-compressor', () => {
 });
 
 describe('react-native-image-picker', () => {
+  const IOS_SOURCE_PATH = 'node_modules/react-native-image-picker/ios/ImagePickerManager.mm';
+
   test('copies a picked Android file once', () => {
     const source = readText(
       'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
     );
 
     expect(source.match(/[=] getAppSpecificStorageUri\(/g)).toHaveLength(1);
+  });
+
+  test('skips an iOS photo or video that failed to load', () => {
+    const nilCheckPattern = /loadFileRepresentationForTypeIdentifier:.*\s+if \(url == nil\)/g;
+
+    expect(readText(IOS_SOURCE_PATH).match(nilCheckPattern)).toHaveLength(2);
+  });
+
+  test('does not name the copy of an iOS video after its source', () => {
+    expect(readText(IOS_SOURCE_PATH)).not.toContain('fileName = [url lastPathComponent]');
+  });
+});
+
+describe('react-native-vision-camera', () => {
+  test('reports the Android cameras once CameraX is initialized', () => {
+    const source = readText(
+      'node_modules/react-native-vision-camera/android/src/main/java/com/mrousavy/camera/react/CameraDevicesManager.kt',
+    );
+
+    expect(source).toMatch(/getInstanceAsync[^}]*sendAvailableDevicesChangedEvent\(\)/);
   });
 });
 
