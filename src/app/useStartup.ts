@@ -3,6 +3,7 @@ import { type OpenShop, openShop } from '../data/loadShopStore';
 import { NewerDatabaseError } from '../data/migrations';
 import type { ShopStore } from '../data/ShopStore';
 import { isStorageFullError } from '../data/storageErrors';
+import type { Database } from '../platform/Database';
 import { useServices } from '../shared/contexts';
 import { loadFonts } from '../shared/theme/fonts';
 
@@ -12,6 +13,18 @@ type StartupState =
   | { status: 'loading' }
   | { status: 'ready'; store: ShopStore }
   | { status: 'failed'; failure: StartupFailure };
+
+/**
+ * Android keeps the JavaScript runtime when it recreates the activity, and a second open throws.
+ * A new mount therefore waits for the previous one to close its connection.
+ */
+const pendingCloseByDatabase = new WeakMap<Database, Promise<void>>();
+
+async function closeShop(shop: OpenShop | undefined): Promise<void> {
+  // An empty commit resolves after the queued ones, such as the save of an unmounted editor.
+  await shop?.store.commit(() => ({}));
+  shop?.close();
+}
 
 function classifyFailure(error: unknown): StartupFailure {
   if (error instanceof NewerDatabaseError) {
@@ -27,6 +40,7 @@ export function useStartup(): { startup: StartupState; restart: () => void } {
 
   useEffect(() => {
     async function startApp(): Promise<OpenShop | undefined> {
+      await pendingCloseByDatabase.get(services.database);
       // If a font fails to load, the system font still shows the shop's data.
       const [shop] = await Promise.allSettled([openShop(services), loadFonts()]);
       if (shop.status === 'rejected') {
@@ -40,9 +54,8 @@ export function useStartup(): { startup: StartupState; restart: () => void } {
     // The next launch repeats a failed cleanup.
     services.documentPicker.removePartialCopies().catch(() => undefined);
     const shopPromise = startApp();
-    // Android keeps the JavaScript runtime when it recreates the activity, and a second open throws.
     return () => {
-      void shopPromise.then((shop) => shop?.close());
+      pendingCloseByDatabase.set(services.database, shopPromise.then(closeShop));
     };
   }, [attemptIndex, services]);
 
