@@ -15,7 +15,8 @@ export function GrowingTextInput({ style, ...inputProps }: GrowingTextInputProps
   const palette = usePalette();
   return (
     <View>
-      <Text aria-hidden style={[style, styles.sizer]}>
+      {/* Android wraps an input with the simple strategy, and other text with a balanced one. */}
+      <Text aria-hidden textBreakStrategy="simple" style={[style, styles.sizer]}>
         {/* The zero-width space gives a trailing line break its own line. */}
         {`${inputProps.value || (inputProps.placeholder ?? '')}\u200b`}
       </Text>
