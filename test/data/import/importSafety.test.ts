@@ -169,3 +169,13 @@ test('importing twice with the same answers equals importing once', async () => 
 
   await fc.assert(property, { seed: 5, numRuns: 300 });
 });
+
+test('a merge that would store a record outside its schema changes nothing', async () => {
+  const { store } = await createTestStore(localShop);
+  const expectedShop = await describeShop(store);
+  const options = { resolution: 'keepBoth', copyTitleSuffix: 'x'.repeat(81) };
+
+  await expect(mergeFixture(store, incomingShop, options)).rejects.toThrow('maxLength');
+
+  expect(await describeShop(store)).toEqual(expectedShop);
+});
