@@ -13,12 +13,23 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
-/** `?hash=stalled` never finishes a digest, which holds a backup or restore on its progress. */
+/** Never settles when the URL option's `value` is "stalled", and rejects when it is "failed". */
+async function simulateFault(value: string | null): Promise<void> {
+  if (value === 'stalled') {
+    await new Promise(() => {});
+  }
+  if (value === 'failed') {
+    throw new Error('simulated failure: a URL option has the value "failed"');
+  }
+}
+
+/** `?hash=` puts a fault into every digest, and `?dialog=` into every save or share dialog. */
 export function createPreviewBackupServices(
   fileStore: BrowserFileStore,
   options: PreviewOptions,
 ): BackupServices {
   async function downloadFile(path: string): Promise<boolean> {
+    await simulateFault(options.parameters.get('dialog'));
     const link = document.createElement('a');
     link.href = fileStore.getFileUri(path);
     link.download = readExternalFile(fileStore, path).name;
@@ -42,9 +53,7 @@ export function createPreviewBackupServices(
     shareSheet: { shareFile: downloadFile },
     sha256: {
       async computeDigest(bytes) {
-        if (options.parameters.get('hash') === 'stalled') {
-          await new Promise(() => {});
-        }
+        await simulateFault(options.parameters.get('hash'));
         return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as BufferSource));
       },
     },

@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { buildSampleShop } from '../../dev/samples/sampleShop';
+import type { FailureReason } from '../../src/features/backup/viewmodels/failureReason';
 import { buildContent, buildLearner } from '../../test/fixtures/builders';
-import { chooseFile, createBackupFile, openSettingsRow, replaceAll } from '../support/backup';
+import {
+  chooseFile,
+  createBackupFile,
+  openSettingsRow,
+  replaceAll,
+  stallStorageWrites,
+} from '../support/backup';
 import type { Scene } from '../support/scene';
 import { getButton, getHeading, getVisibleText } from '../support/test';
 
@@ -40,8 +47,8 @@ async function openMergeReview(page: Page, t: TFunction) {
   await getVisibleText(page, t('backup.restore.merge.introduction')).waitFor();
 }
 
-function createRefusalScene(
-  reason: 'damaged' | 'notBackup' | 'newerVersion' | 'tooLarge' | 'insufficientSpace',
+function createFailureScene(
+  reason: FailureReason,
   changeFile: (file: Buffer) => Buffer,
   query?: string,
 ): Scene {
@@ -64,11 +71,27 @@ export const backupScenes: Scene[] = [
     open: (page, t) => pressBackupButton(page, t, 'save'),
   },
   {
-    name: 'backup-leave',
+    name: 'backup-stop',
     query: 'sample&hash=stalled',
     async open(page, t) {
       await pressBackupButton(page, t, 'save');
       await getButton(page, t('common.back')).click();
+    },
+  },
+  {
+    name: 'backup-handing-over',
+    query: 'sample&dialog=stalled',
+    async open(page, t) {
+      await pressBackupButton(page, t, 'save');
+      await getHeading(page, t('backup.export.handingOver')).waitFor();
+    },
+  },
+  {
+    name: 'backup-failed',
+    query: 'sample&dialog=failed',
+    async open(page, t) {
+      await pressBackupButton(page, t, 'save');
+      await getHeading(page, t('backup.export.failure.unknown.title')).waitFor();
     },
   },
   {
@@ -123,17 +146,27 @@ export const backupScenes: Scene[] = [
   },
   { name: 'backup-restore-review', open: openMergeReview },
   {
+    name: 'backup-restore-saving',
+    async open(page, t) {
+      await openSampleBackup(page, t);
+      await stallStorageWrites(page);
+      await getButton(page, t('backup.restore.merge.action')).click();
+      await getHeading(page, t('backup.restore.restoring.title')).waitFor();
+    },
+  },
+  {
     name: 'backup-restore-done',
     async open(page, t) {
       await openSampleBackup(page, t, 1);
       await replaceAll(page, t);
     },
   },
-  createRefusalScene('damaged', (file) => file.subarray(0, -1)),
-  createRefusalScene('notBackup', () => Buffer.from('Opening hours')),
-  createRefusalScene('newerVersion', (file) =>
+  createFailureScene('damaged', (file) => file.subarray(0, -1)),
+  createFailureScene('notBackup', () => Buffer.from('Opening hours')),
+  createFailureScene('newerVersion', (file) =>
     Buffer.from(file.toString('latin1').replace('"version":1', '"version":2'), 'latin1'),
   ),
-  createRefusalScene('tooLarge', (file) => file.fill(0xff, 0, 1)),
-  createRefusalScene('insufficientSpace', (file) => file, 'disk=full'),
+  createFailureScene('tooLarge', (file) => file.fill(0xff, 0, 1)),
+  createFailureScene('insufficientSpace', (file) => file, 'disk=full'),
+  createFailureScene('unknown', (file) => file, 'hash=failed'),
 ];

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { stallStorageWrites } from '../support/backup';
 import { getCard } from '../support/library';
 import type { Scene } from '../support/scene';
 import { getButton, getField, getHeading } from '../support/test';
@@ -169,6 +170,15 @@ const receiveScenes: Scene[] = [
       await receiveFromOtherPhone(page, t, SLOW_SENDER_QUERY);
       await getReceiveButton(page, t).click();
       await waitForHalfProgress(page);
+    },
+  },
+  {
+    name: 'receive-saving',
+    async open(page, t) {
+      await receiveFromOtherPhone(page, t, 'sample=3');
+      await stallStorageWrites(page);
+      await getReceiveButton(page, t).click();
+      await getHeading(page, t('transfer.receive.saving')).waitFor();
     },
   },
   {

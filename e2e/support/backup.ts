@@ -45,3 +45,18 @@ export async function replaceAll(page: Page, t: TFunction) {
   await page.getByRole('dialog').getByRole('button', { name }).click();
   await getHeading(page, t('backup.restore.done')).waitFor();
 }
+
+/** Holds every later write of the preview, by keeping a transaction on its IndexedDB store open. */
+export function stallStorageWrites(page: Page) {
+  return page.evaluate(async () => {
+    const database = await new Promise<IDBDatabase>((resolve) => {
+      const request = indexedDB.open('shopstep-default');
+      request.onsuccess = () => resolve(request.result);
+    });
+    const store = database.transaction('files', 'readwrite').objectStore('files');
+    function extendTransaction() {
+      store.count().onsuccess = extendTransaction;
+    }
+    extendTransaction();
+  });
+}
