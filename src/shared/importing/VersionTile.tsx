@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ProcedureContent } from '../../domain/procedureContent';
 import { Typography } from '../components/Typography';
 import { getProcedureTitle } from '../i18n/displayText';
 import { useFormatters } from '../i18n/useFormatters';
 import { createStyleHook, RADIUS, SPACING, usePalette } from '../theme';
+
+/** Two tiles of this width fit a card on a 320-point screen. Larger text stacks them. */
+const MIN_TILE_WIDTH = 120;
 
 interface VersionTileProps {
   label: string;
@@ -19,9 +22,10 @@ export function VersionTile({ label, content, otherContent }: VersionTileProps):
   const { formatDateTime } = useFormatters();
   const styles = useStyles();
   const { tones } = usePalette();
+  const { fontScale } = useWindowDimensions();
   const { procedure } = content;
   return (
-    <View accessible style={styles.tile}>
+    <View accessible style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
       <Typography variant="overline">{label}</Typography>
       {procedure.title !== otherContent.procedure.title && (
         <Typography variant="caption">{getProcedureTitle(t, procedure)}</Typography>
@@ -44,7 +48,6 @@ export function VersionTile({ label, content, otherContent }: VersionTileProps):
 const useStyles = createStyleHook((palette) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
     maxWidth: '100%',
     gap: 2,
     padding: SPACING.md,

@@ -2,10 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
+import { Typography } from '../components/Typography';
 import { usePalette } from '../theme';
 import { StatusView, type StatusViewProps } from './StatusView';
 
 interface ProgressViewProps extends Pick<StatusViewProps, 'header' | 'icon' | 'title' | 'message'> {
+  /** Stands under the progress, which then stays in view on a short screen. */
+  hint?: string;
   /** Absent in a phase that cannot be stopped. */
   onCancel?: () => void;
   /** The progress panels. Without them a spinner shows. */
@@ -14,6 +17,7 @@ interface ProgressViewProps extends Pick<StatusViewProps, 'header' | 'icon' | 't
 
 /** A phase in which the user waits. */
 export function ProgressView({
+  hint,
   onCancel,
   children,
   ...statusProps
@@ -33,6 +37,11 @@ export function ProgressView({
           aria-label={statusProps.title}
           style={styles.spinner}
         />
+      )}
+      {hint && (
+        <Typography isSecondary isCentered>
+          {hint}
+        </Typography>
       )}
     </StatusView>
   );

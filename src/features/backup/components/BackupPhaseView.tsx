@@ -33,7 +33,7 @@ export function BackupPhaseView({ viewModel }: { viewModel: BackupViewModel }): 
           header={header}
           icon="download"
           title={t('backup.export.writing.title')}
-          message={t('backup.keepOpen')}
+          hint={t('backup.keepOpen')}
           onCancel={returnToStart}
         >
           {state.progress && (
@@ -47,7 +47,7 @@ export function BackupPhaseView({ viewModel }: { viewModel: BackupViewModel }): 
           header={header}
           icon="folder"
           title={t('backup.export.handingOver')}
-          message={t('backup.keepOpen')}
+          hint={t('backup.keepOpen')}
         />
       );
     case 'done':

@@ -55,7 +55,7 @@ export function RestorePhaseView({
           header={header}
           icon="shield"
           title={t('backup.restore.checking.title')}
-          message={t('backup.keepOpen')}
+          hint={t('backup.keepOpen')}
           onCancel={cancel}
         >
           {state.progress && (
@@ -71,7 +71,7 @@ export function RestorePhaseView({
           header={header}
           icon="save"
           title={t('backup.restore.restoring.title')}
-          message={t('backup.restore.restoring.message')}
+          hint={t('backup.restore.restoring.message')}
         />
       );
     case 'done':

@@ -41,7 +41,7 @@ export function ReceiveScreen(): ReactElement {
             header={header}
             icon="download"
             title={t('transfer.receive.receiving')}
-            message={t('transfer.progress.keepOpen')}
+            hint={t('transfer.progress.keepOpen')}
             onCancel={stopConfirmation.requestStop}
           >
             {state.progress.totalByteCount > 0 && <ProgressPanels progress={state.progress} />}
@@ -53,7 +53,7 @@ export function ReceiveScreen(): ReactElement {
             header={header}
             icon="save"
             title={t('transfer.receive.saving')}
-            message={t('transfer.receive.savingMessage')}
+            hint={t('transfer.receive.savingMessage')}
           />
         );
       case 'done':

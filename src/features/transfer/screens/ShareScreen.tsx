@@ -52,7 +52,7 @@ export function ShareScreen(): ReactElement {
             header={header}
             icon="upload"
             title={t('transfer.share.sending', { name: state.peerName })}
-            message={t('transfer.progress.keepOpen')}
+            hint={t('transfer.progress.keepOpen')}
             onCancel={stopConfirmation.requestStop}
           >
             {state.progress.totalByteCount > 0 && <ProgressPanels progress={state.progress} />}
