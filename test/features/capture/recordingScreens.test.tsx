@@ -98,6 +98,15 @@ describe.each([
     expect(screen.getByRole('heading', { name: /^Discard this/ })).toBeOnTheScreen();
   });
 
+  test('a confirmed Retake returns to the recorder', async () => {
+    await recordToReview(openLabel);
+    await pressButton('Retake');
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+  });
+
   test('explains a denied microphone', async () => {
     target.services.permissions.deniedNames.add('microphone');
     await renderMediaScreen(target);
@@ -140,6 +149,17 @@ describe('video', () => {
     await pressButton('Use video');
 
     expect(screen.getByRole('progressbar', { name: 'Saving video · 40%' })).toBeOnTheScreen();
+  });
+
+  test('a save that finishes under the discard prompt returns to the editor', async () => {
+    target.services.videoEncoder.isSlow = true;
+    await recordToReview('Record video');
+    await pressButton('Use video');
+    await pressButton('Close');
+
+    await act(async () => target.services.videoEncoder.finishJob?.());
+
+    expect(screen.getByRole('heading', { name: 'Media · 1 of 10' })).toBeOnTheScreen();
   });
 
   test('cancelling the save returns to the review', async () => {

@@ -29,7 +29,7 @@ export function CaptureFrame({
 }: CaptureFrameProps): ReactElement {
   const { t } = useTranslation();
   const stepTitle = useTargetStepTitle();
-  const { pendingAction, retake, close } = useDiscardPrompt(capture, recording?.stop);
+  const discardPrompt = useDiscardPrompt(capture, recording?.stop);
   const { kind, source, failureMessage } = capture;
 
   useEffect(() => {
@@ -44,7 +44,11 @@ export function CaptureFrame({
       subtitle={stepTitle}
       footer={
         <View style={styles.controls}>
-          {source ? <ReviewControls capture={capture} onRetake={retake} /> : controls}
+          {source ? (
+            <ReviewControls capture={capture} onRetake={discardPrompt.requestRetake} />
+          ) : (
+            controls
+          )}
         </View>
       }
     >
@@ -59,13 +63,13 @@ export function CaptureFrame({
           />
         )}
       </View>
-      {pendingAction && (
+      {discardPrompt.isOpen && (
         <ConfirmSheet
           title={t(`capture.${kind}.discardTitle`)}
           message={t('capture.discardMessage')}
           confirmLabel={t('capture.discard')}
-          onConfirm={pendingAction.run}
-          onClose={close}
+          onConfirm={discardPrompt.confirmDiscard}
+          onClose={discardPrompt.cancelDiscard}
         />
       )}
     </MediaScreenFrame>

@@ -1,36 +1,42 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-import { useRootNavigation } from '../../../shared/routes';
+import { useEffect, useState } from 'react';
+import { useLeaveConfirmation } from '../../../shared/session/useLeaveConfirmation';
 import type { Capture } from './useCapture';
 
 interface DiscardPrompt {
-  /** What the user is being asked to confirm, if anything. */
-  pendingAction: { run: () => void } | null;
-  retake: () => void;
-  close: () => void;
+  isOpen: boolean;
+  requestRetake: () => void;
+  confirmDiscard: () => void;
+  cancelDiscard: () => void;
 }
 
-/** Asks before a capture is lost. Leaving also ends a recording, so that it can still be kept. */
+/** Asks before a capture is lost. Leaving also stops a recording, so that it can still be saved. */
 export function useDiscardPrompt(capture: Capture, stopRecording?: () => void): DiscardPrompt {
-  const navigation = useRootNavigation();
-  const [pendingAction, setPendingAction] = useState<DiscardPrompt['pendingAction']>(null);
-  const hasUnkeptCapture = !capture.isSaved && (capture.isCapturing || capture.source !== null);
+  const hasUnsavedCapture = !capture.isSaved && (capture.isCapturing || capture.source !== null);
+  const leaveRequest = useLeaveConfirmation(hasUnsavedCapture);
+  const [isRetakeRequested, setIsRetakeRequested] = useState(false);
+  const isOpen = isRetakeRequested || leaveRequest !== null;
 
-  // The recording failed or the save finished while the prompt was open.
-  if (pendingAction && !hasUnkeptCapture) {
-    setPendingAction(null);
+  function cancelDiscard(): void {
+    setIsRetakeRequested(false);
+    leaveRequest?.cancel();
   }
 
-  usePreventRemove(hasUnkeptCapture, ({ data }) => {
-    stopRecording?.();
-    setPendingAction({ run: () => navigation.dispatch(data.action) });
-  });
+  // The recording failed or the save finished while the prompt was open.
+  if (isOpen && !hasUnsavedCapture) {
+    cancelDiscard();
+  }
+
+  useEffect(() => {
+    if (isOpen) {
+      stopRecording?.();
+    }
+  }, [isOpen, stopRecording]);
 
   return {
-    pendingAction,
+    isOpen,
     // A photo takes a second to take again; a recording can take minutes.
-    retake: () =>
-      capture.kind === 'photo' ? capture.discard() : setPendingAction({ run: capture.discard }),
-    close: () => setPendingAction(null),
+    requestRetake: capture.kind === 'photo' ? capture.discard : () => setIsRetakeRequested(true),
+    confirmDiscard: leaveRequest?.confirm ?? capture.discard,
+    cancelDiscard,
   };
 }
