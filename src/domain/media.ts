@@ -12,7 +12,7 @@ export const MAX_VIDEO_SIDE_PIXELS = 1280;
 export const MAX_DURATION_SEC = { video: 3 * 60, audio: 10 * 60 } as const;
 export const LOW_STORAGE_BYTE_COUNT = 200e6;
 
-interface Size {
+export interface Size {
   width: number;
   height: number;
 }

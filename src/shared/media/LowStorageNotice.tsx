@@ -1,17 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LOW_STORAGE_BYTE_COUNT } from '../../domain/media';
 import { Notice } from '../components/Notice';
 import { useServices } from '../contexts';
-import { useIsForeground } from '../hooks/useIsForeground';
+import { useIsScreenActive } from '../hooks/useIsScreenActive';
 
 /** Checks on mounting and whenever the user returns, since they may have freed space meanwhile. */
 export function LowStorageNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { fileStore } = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenActive = useIsScreenActive();
   const [isLow, setIsLow] = useState(false);
 
   useEffect(() => {
@@ -22,10 +20,10 @@ export function LowStorageNotice(): ReactElement | null {
         setIsLow(isNowLow);
       }
     }
-    if (isFocused && isForeground) {
+    if (isScreenActive) {
       void checkFreeSpace();
     }
-  }, [fileStore, isFocused, isForeground, isLow]);
+  }, [fileStore, isScreenActive, isLow]);
 
   return isLow ? <Notice tone="danger" icon="hard-drive" message={t('media.lowStorage')} /> : null;
 }

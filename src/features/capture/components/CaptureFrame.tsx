@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components/Notice';
 import { ConfirmSheet } from '../../../shared/components/sheets/ConfirmSheet';
 import { LowStorageNotice } from '../../../shared/media/LowStorageNotice';
+import { useFailureAnnouncement } from '../../../shared/media/useFailureAnnouncement';
 import { RADIUS, SPACING } from '../../../shared/theme';
 import type { Capture } from '../viewmodels/useCapture';
 import { useDiscardPrompt } from '../viewmodels/useDiscardPrompt';
@@ -31,12 +32,7 @@ export function CaptureFrame({
   const stepTitle = useTargetStepTitle();
   const discardPrompt = useDiscardPrompt(capture, recording?.stop);
   const { kind, source, failureMessage } = capture;
-
-  useEffect(() => {
-    if (failureMessage) {
-      AccessibilityInfo.announceForAccessibility(failureMessage);
-    }
-  }, [failureMessage]);
+  useFailureAnnouncement(failureMessage);
 
   return (
     <MediaScreenFrame

@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { Size } from '../../../domain/media';
 import { useMotionDuration } from '../../../shared/hooks/useMotionDuration';
-import { constrainZoom, NO_ZOOM, scaleAround, type Size } from './zoomGeometry';
+import { constrainZoom, NO_ZOOM, scaleAround } from './zoomGeometry';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_SLOP = 24;

@@ -1,11 +1,8 @@
+import type { Size } from '../../../domain/media';
+
 interface Point {
   x: number;
   y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 /** `x` and `y` are the offset of the photo's centre from the frame's centre. */
@@ -26,13 +23,13 @@ function clamp(value: number, min: number, max: number): number {
 /** Limits the offset so that no gap opens at an edge that the photo could cover. */
 export function constrainZoom({ scale, x, y }: Zoom, photo: Size, frame: Size): Zoom {
   'worklet';
-  const shownScale = scale * Math.min(frame.width / photo.width, frame.height / photo.height);
-  const maxX = Math.max(0, (photo.width * shownScale - frame.width) / 2);
-  const maxY = Math.max(0, (photo.height * shownScale - frame.height) / 2);
+  const displayScale = scale * Math.min(frame.width / photo.width, frame.height / photo.height);
+  const maxX = Math.max(0, (photo.width * displayScale - frame.width) / 2);
+  const maxY = Math.max(0, (photo.height * displayScale - frame.height) / 2);
   return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
 }
 
-/** Changes the scale, keeping the part of the photo under `focus` where it is in the frame. */
+/** Changes the scale, keeping the part of the photo under `focus` at its position in the frame. */
 export function scaleAround(zoom: Zoom, targetScale: number, focus: Point, frame: Size): Zoom {
   'worklet';
   const scale = clamp(targetScale, 1, MAX_SCALE);

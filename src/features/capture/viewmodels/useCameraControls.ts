@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type {
   CameraCapabilities,
@@ -6,7 +5,7 @@ import type {
   CameraPosition,
   CameraViewProps,
 } from '../../../platform/Camera';
-import { useIsForeground } from '../../../shared/hooks/useIsForeground';
+import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
 
 export interface CameraControls {
   viewProps: CameraViewProps;
@@ -22,8 +21,7 @@ export interface CameraControls {
 }
 
 export function useCameraControls(mode: CameraViewProps['mode']): CameraControls {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenActive = useIsScreenActive();
   const cameraRef = useRef<CameraHandle>(null);
   const [position, setPosition] = useState<CameraPosition>('back');
   const [isFlashOn, setIsFlashOn] = useState(false);
@@ -38,7 +36,7 @@ export function useCameraControls(mode: CameraViewProps['mode']): CameraControls
       mode,
       position,
       isFlashOn,
-      isActive: isFocused && isForeground,
+      isActive: isScreenActive,
       onReady: setCapabilities,
       onError,
     },

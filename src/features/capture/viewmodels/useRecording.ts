@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { MAX_DURATION_SEC } from '../../../domain/media';
 import type { RecordedFile } from '../../../platform/Camera';
 import { useServices } from '../../../shared/contexts';
-import { useIsForeground } from '../../../shared/hooks/useIsForeground';
+import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
 import { type Capture, useCapture } from './useCapture';
 
 const CLOCK_INTERVAL_MS = 250;
@@ -27,8 +26,7 @@ export function useRecording(
 ): Recording {
   const { device } = useServices();
   const capture = useCapture(kind);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenActive = useIsScreenActive();
   const [stopController, setStopController] = useState<AbortController | null>(null);
   const [elapsedSec, setElapsedSec] = useState(0);
   const maxDurationSec = MAX_DURATION_SEC[kind];
@@ -50,10 +48,10 @@ export function useRecording(
   }, [stopController]);
 
   useEffect(() => {
-    if (hasReachedLimit || !isFocused || !isForeground) {
+    if (hasReachedLimit || !isScreenActive) {
       stopController?.abort();
     }
-  }, [hasReachedLimit, isFocused, isForeground, stopController]);
+  }, [hasReachedLimit, isScreenActive, stopController]);
 
   async function runRecording(directory: string): Promise<RecordedFile> {
     const controller = new AbortController();

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ScannerDevice, ScannerViewProps } from '../../../platform/ScannerView';
-import { useIsForeground } from '../../../shared/hooks/useIsForeground';
+import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
 import { type PermissionStatus, usePermission } from '../../../shared/hooks/usePermission';
 import { type ScanHandler, useScanHandler } from './useScanHandler';
 
@@ -34,8 +33,7 @@ function getCameraProblem(
 
 export function useScanViewModel(): ScanViewModel {
   const permission = usePermission('camera');
-  const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isActive = useIsScreenActive();
   const { handleScan, ...rejection } = useScanHandler();
   // A camera is assumed until the view reports, so that the no-camera state does not flash.
   const [device, setDevice] = useState<ScannerDevice | null>({ hasTorch: false });

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -8,6 +8,7 @@ import { Panel } from '../../components/Panel';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
 import { SPACING } from '../../theme';
+import { useFailureAnnouncement } from '../useFailureAnnouncement';
 import type { GalleryImport } from './useGalleryImport';
 
 interface GalleryImportStatusProps {
@@ -20,12 +21,7 @@ export function GalleryImportStatus({
   const { t } = useTranslation();
   const { isBusy, progress, failureMessage, canRetry, retry, cancel, dismissFailure } =
     galleryImport;
-
-  useEffect(() => {
-    if (failureMessage) {
-      AccessibilityInfo.announceForAccessibility(failureMessage);
-    }
-  }, [failureMessage]);
+  useFailureAnnouncement(failureMessage);
 
   if (isBusy) {
     const label = progress

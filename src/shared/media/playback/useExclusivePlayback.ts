@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useId } from 'react';
 import { createStore, useStore } from 'zustand';
-import { useIsForeground } from '../../hooks/useIsForeground';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 
 const activePlayerIdStore = createStore<string | null>(() => null);
 
@@ -18,8 +17,7 @@ interface ExclusivePlayback {
 /** One player in the app is active at most, and only while its screen is in view. */
 export function useExclusivePlayback(): ExclusivePlayback {
   const playerId = useId();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenActive = useIsScreenActive();
   const isActive = useStore(activePlayerIdStore, (activeId) => activeId === playerId);
 
   const activate = useCallback(() => activePlayerIdStore.setState(playerId, true), [playerId]);
@@ -27,10 +25,7 @@ export function useExclusivePlayback(): ExclusivePlayback {
     activePlayerIdStore.setState((activeId) => (activeId === playerId ? null : activeId), true);
   }, [playerId]);
 
-  useEffect(
-    () => (isFocused && isForeground ? deactivate : undefined),
-    [deactivate, isFocused, isForeground],
-  );
+  useEffect(() => (isScreenActive ? deactivate : undefined), [deactivate, isScreenActive]);
 
   return { isActive, activate, deactivate };
 }

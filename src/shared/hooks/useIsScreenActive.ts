@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useIsForeground } from './useIsForeground';
+
+/** Whether the screen is focused and the app is in the foreground. */
+export function useIsScreenActive(): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return isFocused && isForeground;
+}
