@@ -35,7 +35,7 @@ function openProcedureLink(container: RootContainer, link: ProcedureLink): void 
   container.dispatch(StackActions.push('Viewer', link));
 }
 
-/** Opens `pendingLink`, or says why it cannot. `container` is null until the navigator is ready. */
+/** Opens `pendingLink`, or shows the rejection reason. `container` is null until the navigator is ready. */
 export function useLinkNavigation(
   container: RootContainer | null,
   pendingLink: PendingLink | null,

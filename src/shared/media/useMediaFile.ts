@@ -11,7 +11,7 @@ interface MediaFile {
   markMissing: () => void;
 }
 
-/** Assumes that the file exists until the check says otherwise, so that it is drawn at once. */
+/** Assumes that the file exists until getByteCount resolves, so that it renders at once. */
 export function useMediaFile({ fileName }: MediaItem): MediaFile {
   const { fileStore } = useServices();
   const path = getMediaPath(fileStore, fileName);

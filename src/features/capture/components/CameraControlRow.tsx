@@ -41,7 +41,7 @@ export function CameraControlRow({
             variant="header"
             icon="refresh-cw"
             label={t('capture.flip')}
-            onPress={camera.flip}
+            onPress={camera.togglePosition}
             style={styles.button}
           />
         )}

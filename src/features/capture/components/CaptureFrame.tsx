@@ -48,7 +48,7 @@ export function CaptureFrame({
         </View>
       }
     >
-      <View style={styles.stage}>{children}</View>
+      <View style={styles.content}>{children}</View>
       <View style={styles.notices}>
         {failureMessage && <Notice tone="danger" icon="alert-circle" message={failureMessage} />}
         {!failureMessage && !source && !capture.isCapturing && <LowStorageNotice />}
@@ -73,8 +73,8 @@ export function CaptureFrame({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.sheet },
+  content: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.sheet },
   notices: { position: 'absolute', top: SPACING.md, left: SPACING.md, right: SPACING.md },
-  // The stage keeps its size when the shutter row gives way to the review buttons.
+  // The content keeps its height when the review buttons replace the shutter row.
   controls: { minHeight: 96, justifyContent: 'center' },
 });

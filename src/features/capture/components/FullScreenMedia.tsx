@@ -6,7 +6,7 @@ import { VideoPlayer } from '../../../shared/media/playback/VideoPlayer';
 import { VoicePlayer } from '../../../shared/media/playback/VoicePlayer';
 import { useMediaFile } from '../../../shared/media/useMediaFile';
 import { SPACING } from '../../../shared/theme';
-import { VoiceStage } from './VoiceStage';
+import { VoicePanel } from './VoicePanel';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface FullScreenMediaProps {
@@ -34,9 +34,9 @@ export function FullScreenMedia({ mediaItem, name }: FullScreenMediaProps): Reac
     );
   }
   return (
-    <VoiceStage icon="headphones" message={name}>
+    <VoicePanel icon="headphones" message={name}>
       <VoicePlayer path={path} durationSec={durationSec} />
-    </VoiceStage>
+    </VoicePanel>
   );
 }
 

@@ -16,15 +16,15 @@ interface ReviewControlsProps {
 export function ReviewControls({ capture, onRetake }: ReviewControlsProps): ReactElement {
   const { t } = useTranslation();
   const { onMedia } = usePalette();
-  const { kind, saveFraction, failureMessage, keep, cancelSave } = capture;
+  const { kind, saveFraction, failureMessage } = capture;
   const isSaving = saveFraction !== null;
 
-  // Cancel stands where Retake did, so a double tap on the keep button cannot reach it.
+  // Cancel takes the position of Retake, so a double tap on the save button cannot hit it.
   if (isSaving && kind === 'video') {
     const label = t('capture.video.saving', { percent: Math.round(saveFraction * 100) });
     return (
       <View style={styles.progressRow}>
-        <Button variant="secondary" label={t('common.cancel')} onPress={cancelSave} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={capture.cancelSave} />
         <View style={styles.progress}>
           <Typography variant="chip" color={onMedia}>
             {label}
@@ -47,7 +47,7 @@ export function ReviewControls({ capture, onRetake }: ReviewControlsProps): Reac
         icon={failureMessage ? 'rotate-cw' : 'check'}
         label={failureMessage ? t('common.retry') : t(`capture.${kind}.keep`)}
         isBusy={isSaving}
-        onPress={keep}
+        onPress={capture.save}
       />
     </ButtonRow>
   );

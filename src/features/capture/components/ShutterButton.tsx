@@ -4,7 +4,6 @@ import Animated from 'react-native-reanimated';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useMotionDuration } from '../../../shared/hooks/useMotionDuration';
 import { createStyleHook, RADIUS } from '../../../shared/theme';
-import type { Recording } from '../viewmodels/useRecording';
 
 interface ShutterButtonProps {
   action: 'takePhoto' | 'startRecording' | 'stopRecording';
@@ -30,23 +29,6 @@ export function ShutterButton({ action, isDisabled, onPress }: ShutterButtonProp
         ]}
       />
     </Touchable>
-  );
-}
-
-interface RecordButtonProps {
-  recording: Recording;
-  canStart?: boolean;
-}
-
-export function RecordButton({ recording, canStart = true }: RecordButtonProps): ReactElement {
-  return recording.capture.isCapturing ? (
-    <ShutterButton
-      action="stopRecording"
-      isDisabled={!recording.canStop}
-      onPress={recording.stop}
-    />
-  ) : (
-    <ShutterButton action="startRecording" isDisabled={!canStart} onPress={recording.start} />
   );
 }
 

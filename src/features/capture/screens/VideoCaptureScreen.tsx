@@ -5,8 +5,8 @@ import { CameraControlRow } from '../components/CameraControlRow';
 import { CameraFailureView } from '../components/CameraFailureView';
 import { CaptureFrame } from '../components/CaptureFrame';
 import { CapturePermissionGate } from '../components/CapturePermissionGate';
+import { RecordButton } from '../components/RecordButton';
 import { RecordingTimer } from '../components/RecordingTimer';
-import { RecordButton } from '../components/ShutterButton';
 import { Viewfinder } from '../components/Viewfinder';
 import { useVideoCaptureViewModel } from '../viewmodels/useVideoCaptureViewModel';
 

@@ -4,9 +4,9 @@ import { VoicePlayer } from '../../../shared/media/playback/VoicePlayer';
 import { CaptureFrame } from '../components/CaptureFrame';
 import { CapturePermissionGate } from '../components/CapturePermissionGate';
 import { LevelMeter } from '../components/LevelMeter';
+import { RecordButton } from '../components/RecordButton';
 import { RecordingTimer } from '../components/RecordingTimer';
-import { RecordButton } from '../components/ShutterButton';
-import { VoiceStage } from '../components/VoiceStage';
+import { VoicePanel } from '../components/VoicePanel';
 import { useVoiceCaptureViewModel } from '../viewmodels/useVoiceCaptureViewModel';
 
 function VoiceCapture(): ReactElement {
@@ -21,17 +21,17 @@ function VoiceCapture(): ReactElement {
       controls={<RecordButton recording={recording} />}
     >
       {source ? (
-        <VoiceStage icon="headphones" message={t('capture.audio.reviewHint')}>
+        <VoicePanel icon="headphones" message={t('capture.audio.reviewHint')}>
           <VoicePlayer path={source.path} durationSec={source.durationSec} />
-        </VoiceStage>
+        </VoicePanel>
       ) : (
-        <VoiceStage
+        <VoicePanel
           icon="mic"
           message={t(isCapturing ? 'capture.audio.recordingHint' : 'capture.audio.readyHint')}
         >
           <LevelMeter levels={levels} />
           <RecordingTimer recording={recording} />
-        </VoiceStage>
+        </VoicePanel>
       )}
     </CaptureFrame>
   );

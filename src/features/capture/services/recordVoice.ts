@@ -6,7 +6,7 @@ const SAMPLE_TIMEOUT_MS = 2000;
 /** The level of a quiet room, which the meter draws as empty. */
 const NOISE_FLOOR_DECIBELS = -55;
 
-/** Records until `stopSignal` aborts or the microphone is taken. `onLevel` receives 0 to 1. */
+/** Records until `stopSignal` aborts or samples time out. `onLevel` receives 0 to 1. */
 export async function recordVoice(
   recorder: VoiceRecorder,
   path: string,
@@ -15,13 +15,13 @@ export async function recordVoice(
 ): Promise<RecordedFile> {
   let durationSec = 0;
   let sampleTimer: ReturnType<typeof setTimeout> | undefined;
-  let finish = (): void => {};
-  const finished = new Promise<void>((resolve) => (finish = resolve));
-  stopSignal.addEventListener('abort', finish);
+  let resolveStop = (): void => {};
+  const stopPromise = new Promise<void>((resolve) => (resolveStop = resolve));
+  stopSignal.addEventListener('abort', resolveStop);
 
   function restartSampleTimer(): void {
     clearTimeout(sampleTimer);
-    sampleTimer = setTimeout(finish, SAMPLE_TIMEOUT_MS);
+    sampleTimer = setTimeout(resolveStop, SAMPLE_TIMEOUT_MS);
   }
 
   await recorder.start(path, ({ elapsedSec, levelDecibels }) => {
@@ -30,7 +30,7 @@ export async function recordVoice(
     onLevel(Math.min(1, Math.max(0, 1 - levelDecibels / NOISE_FLOOR_DECIBELS)));
   });
   restartSampleTimer();
-  await finished;
+  await stopPromise;
   clearTimeout(sampleTimer);
   await recorder.stop();
   return { path, durationSec };

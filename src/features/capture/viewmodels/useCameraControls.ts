@@ -14,8 +14,8 @@ export interface CameraControls {
   hasFailed: boolean;
   getCamera: () => CameraHandle;
   toggleFlash: () => void;
-  flip: () => void;
-  /** For a viewfinder that unmounts: the next one has to become ready again. */
+  togglePosition: () => void;
+  /** Called when the viewfinder unmounts, since the next one has to initialize again. */
   clearCapabilities: () => void;
   restart: () => void;
 }
@@ -49,7 +49,7 @@ export function useCameraControls(mode: CameraViewProps['mode']): CameraControls
       return cameraRef.current;
     },
     toggleFlash: () => setIsFlashOn(!isFlashOn),
-    flip: () => setPosition(position === 'back' ? 'front' : 'back'),
+    togglePosition: () => setPosition(position === 'back' ? 'front' : 'back'),
     clearCapabilities,
     restart: () => setHasFailed(false),
   };

@@ -23,7 +23,7 @@ type CaptureTask = (directory: string) => Promise<Omit<MediaSource, 'kind'>>;
 
 export interface Capture {
   kind: MediaKind;
-  /** What was captured and is not kept yet. */
+  /** The captured file, which is temporary until it is saved. */
   source: MediaSource | null;
   isCapturing: boolean;
   /** From 0 to 1 while `source` is being saved. */
@@ -32,12 +32,12 @@ export interface Capture {
   failureMessage: string | null;
   /** Does nothing while another capture is running. */
   start: (task: CaptureTask) => void;
-  keep: () => void;
+  save: () => void;
   cancelSave: () => void;
   discard: () => void;
 }
 
-/** The life of one photo or recording: capture, review, then save and close the screen. */
+/** The lifecycle of one photo or recording: capture, review, then save and close the screen. */
 export function useCapture(kind: MediaKind): Capture {
   const { t } = useTranslation();
   const store = useShopStore();
@@ -81,7 +81,7 @@ export function useCapture(kind: MediaKind): Capture {
     setIsCapturing(false);
   }
 
-  async function keep(): Promise<void> {
+  async function save(): Promise<void> {
     if (!source || saveControllerRef.current) {
       return;
     }
@@ -110,7 +110,7 @@ export function useCapture(kind: MediaKind): Capture {
     isSaved,
     failureMessage,
     start,
-    keep,
+    save,
     cancelSave: () => saveControllerRef.current?.abort(),
     discard() {
       void removeTemporaryFiles(services.fileStore, source ? [source.path] : []);

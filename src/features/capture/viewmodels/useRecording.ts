@@ -19,7 +19,7 @@ export interface Recording {
   stop: () => void;
 }
 
-/** Times `record`, and stops it at the duration limit and when the screen goes out of view. */
+/** Times `record`, and stops it at the duration limit and when the screen becomes inactive. */
 export function useRecording(
   kind: keyof typeof MAX_DURATION_SEC,
   record: (directory: string, stopSignal: AbortSignal) => Promise<RecordedFile>,

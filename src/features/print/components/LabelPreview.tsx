@@ -14,9 +14,9 @@ import { ScaleToFitView } from './ScaleToFitView';
 export function LabelPreview({ layouts }: { layouts: readonly LabelLayout[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [chosenIndex, setChosenIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(0);
   const lastIndex = layouts.length - 1;
-  const index = Math.min(chosenIndex, lastIndex);
+  const index = Math.min(selectedIndex, lastIndex);
   const layout = layouts[index];
 
   return (
@@ -44,7 +44,7 @@ export function LabelPreview({ layouts }: { layouts: readonly LabelLayout[] }): 
             icon="chevron-left"
             label={t('print.preview.previous')}
             disabled={index === 0}
-            onPress={() => setChosenIndex(index - 1)}
+            onPress={() => setSelectedIndex(index - 1)}
           />
           <Typography variant="caption" isSecondary isCentered style={styles.position}>
             {t('print.preview.position', { number: index + 1, total: layouts.length })}
@@ -53,7 +53,7 @@ export function LabelPreview({ layouts }: { layouts: readonly LabelLayout[] }): 
             icon="chevron-right"
             label={t('print.preview.next')}
             disabled={index === lastIndex}
-            onPress={() => setChosenIndex(index + 1)}
+            onPress={() => setSelectedIndex(index + 1)}
           />
         </CappedTextView>
       )}

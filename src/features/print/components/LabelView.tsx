@@ -7,7 +7,7 @@ import { createStyleHook, FONT_FAMILY, usePalette } from '../../../shared/theme'
 
 const POINTS_PER_MM = 4.2;
 
-/** The on-screen twin of a printed label. It is a picture, so it ignores the phone's text size. */
+/** The preview of a printed label. It represents paper, so it ignores the system font scale. */
 export function LabelView({ layout }: { layout: LabelLayout }): ReactElement {
   const styles = useStyles();
   const { ink } = usePalette();

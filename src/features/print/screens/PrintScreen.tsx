@@ -16,13 +16,12 @@ import { LabelPreview } from '../components/LabelPreview';
 import { TargetField } from '../components/TargetField';
 import { usePrintViewModel } from '../viewmodels/usePrintViewModel';
 
-function PrintForm({
-  content,
-  stepId,
-}: {
+interface PrintFormProps {
   content: ProcedureContent;
   stepId?: string;
-}): ReactElement {
+}
+
+function PrintForm({ content, stepId }: PrintFormProps): ReactElement {
   const { t } = useTranslation();
   const viewModel = usePrintViewModel(content, stepId);
   const { draftReason } = viewModel;

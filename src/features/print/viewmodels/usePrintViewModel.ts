@@ -30,7 +30,7 @@ interface PrintViewModel {
   printLabels: () => void;
 }
 
-/** Always with the year, since a label stays on the wall. */
+/** Includes the year, since a label can stay in use for years. */
 function formatPrintDate(locale: string): string {
   return new Date().toLocaleDateString(locale, { day: 'numeric', month: 'short', year: 'numeric' });
 }
@@ -42,7 +42,7 @@ export function usePrintViewModel(
   const { t, i18n } = useTranslation();
   const { device } = useServices();
   const { isPrinting, startPrinting } = usePrinter();
-  const [chosenTarget, setTarget] = useState<PrintTarget>(
+  const [selectedTarget, setTarget] = useState<PrintTarget>(
     initialStepId ? { kind: 'step', stepId: initialStepId } : { kind: 'procedure' },
   );
   const [codeSizeCm, setCodeSizeCm] = useState<number>(DEFAULT_CODE_SIZE_CM);
@@ -51,9 +51,10 @@ export function usePrintViewModel(
 
   const target = useMemo<PrintTarget>(() => {
     const isStepDeleted =
-      chosenTarget.kind === 'step' && !content.steps.some(({ id }) => id === chosenTarget.stepId);
-    return isStepDeleted ? { kind: 'procedure' } : chosenTarget;
-  }, [chosenTarget, content]);
+      selectedTarget.kind === 'step' &&
+      !content.steps.some(({ id }) => id === selectedTarget.stepId);
+    return isStepDeleted ? { kind: 'procedure' } : selectedTarget;
+  }, [selectedTarget, content]);
 
   const layouts = useMemo(() => {
     const date = formatPrintDate(resolveLocale(language, device.getLanguageTags()));

@@ -10,7 +10,7 @@ import { ScanTarget } from './ScanTarget';
 
 interface ViewfinderOverlayProps {
   isScanning: boolean;
-  /** Stands beside the title. */
+  /** Rendered beside the title. */
   action: ReactNode;
   /** Replaces the instruction under the target. */
   message: ReactNode;

@@ -18,7 +18,7 @@ interface AttachmentSheetProps {
 
 export function AttachmentSheet({
   sheet: { kind, mediaItem },
-  attachments: { mediaItems, open, move, remove },
+  attachments: { mediaItems, openAttachment, moveAttachment, removeAttachment },
   onChange,
 }: AttachmentSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function AttachmentSheet({
         title={t(`media.removeTitle.${mediaItem.kind}`)}
         message={t('media.removeMessage')}
         confirmLabel={t('media.remove')}
-        onConfirm={() => remove(mediaItem)}
+        onConfirm={() => removeAttachment(mediaItem)}
         onClose={() => onChange(null)}
       />
     );
@@ -39,16 +39,16 @@ export function AttachmentSheet({
     <MenuSheet
       title={t(`media.name.${mediaItem.kind}`, { number: index + 1 })}
       items={[
-        { icon: 'maximize-2', label: t('media.preview'), onPress: () => open(mediaItem) },
+        { icon: 'maximize-2', label: t('media.preview'), onPress: () => openAttachment(mediaItem) },
         index > 0 && {
           icon: 'arrow-left',
           label: t('media.moveEarlier'),
-          onPress: () => move(index, index - 1),
+          onPress: () => moveAttachment(index, index - 1),
         },
         index < mediaItems.length - 1 && {
           icon: 'arrow-right',
           label: t('media.moveLater'),
-          onPress: () => move(index, index + 1),
+          onPress: () => moveAttachment(index, index + 1),
         },
         {
           icon: 'trash-2',

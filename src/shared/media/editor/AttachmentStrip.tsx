@@ -11,7 +11,7 @@ import type { Attachments } from './useAttachments';
 
 export function AttachmentStrip({ attachments }: { attachments: Attachments }): ReactElement {
   const { t } = useTranslation();
-  const { mediaItems, open, move } = attachments;
+  const { mediaItems, openAttachment, moveAttachment } = attachments;
   const [sheet, setSheet] = useState<AttachmentSheetState | null>(null);
 
   return (
@@ -24,7 +24,7 @@ export function AttachmentStrip({ attachments }: { attachments: Attachments }): 
         initialNumToRender={MAX_STEP_MEDIA_COUNT}
         containerStyle={styles.container}
         contentContainerStyle={styles.content}
-        onDragEnd={({ from, to }) => move(from, to)}
+        onDragEnd={({ from, to }) => moveAttachment(from, to)}
         renderItem={({ item, isActive, drag }) => {
           const index = mediaItems.indexOf(item);
           return (
@@ -32,11 +32,11 @@ export function AttachmentStrip({ attachments }: { attachments: Attachments }): 
               mediaItem={item}
               index={index}
               itemCount={mediaItems.length}
-              isLifted={isActive}
-              onLift={drag}
-              onOpen={() => open(item)}
+              isDragging={isActive}
+              onStartDrag={drag}
+              onOpen={() => openAttachment(item)}
               onShowMenu={() => setSheet({ kind: 'menu', mediaItem: item })}
-              onMove={(toIndex) => move(index, toIndex)}
+              onMove={(toIndex) => moveAttachment(index, toIndex)}
             />
           );
         }}

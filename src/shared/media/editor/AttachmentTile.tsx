@@ -13,8 +13,8 @@ interface AttachmentTileProps {
   mediaItem: MediaItem;
   index: number;
   itemCount: number;
-  isLifted: boolean;
-  onLift: () => void;
+  isDragging: boolean;
+  onStartDrag: () => void;
   onOpen: () => void;
   onShowMenu: () => void;
   onMove: (toIndex: number) => void;
@@ -24,8 +24,8 @@ export function AttachmentTile({
   mediaItem,
   index,
   itemCount,
-  isLifted,
-  onLift,
+  isDragging,
+  onStartDrag,
   onOpen,
   onShowMenu,
   onMove,
@@ -40,7 +40,7 @@ export function AttachmentTile({
   ];
 
   return (
-    <View style={[styles.cell, isLifted && styles.lifted]}>
+    <View style={[styles.cell, isDragging && styles.draggedCell]}>
       <Touchable
         aria-label={name}
         accessibilityHint={t('media.openHint')}
@@ -49,13 +49,13 @@ export function AttachmentTile({
           onMove(index + (nativeEvent.actionName === 'moveEarlier' ? -1 : 1))
         }
         onPress={onOpen}
-        onLongPress={onLift}
-        style={[styles.tile, isLifted && styles.liftedTile]}
+        onLongPress={onStartDrag}
+        style={[styles.tile, isDragging && styles.draggedTile]}
       >
         <AttachmentThumbnail mediaItem={mediaItem} />
       </Touchable>
       <Touchable aria-label={t('media.moreFor', { name })} onPress={onShowMenu} style={styles.more}>
-        <View style={styles.moreDisc}>
+        <View style={styles.moreCircle}>
           <Icon name="more-horizontal" size={16} color={onMedia} />
         </View>
       </Touchable>
@@ -65,7 +65,7 @@ export function AttachmentTile({
 
 const useStyles = createStyleHook((palette) => ({
   cell: { marginRight: SPACING.sm },
-  lifted: { transform: [{ scale: 0.94 }] },
+  draggedCell: { transform: [{ scale: 0.94 }] },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
@@ -75,7 +75,7 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surfaceAlt,
   },
-  liftedTile: { borderWidth: 3, borderColor: palette.primary },
+  draggedTile: { borderWidth: 3, borderColor: palette.primary },
   more: {
     position: 'absolute',
     top: 0,
@@ -85,5 +85,5 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'flex-end',
     padding: 5,
   },
-  moreDisc: { padding: 5, borderRadius: RADIUS.round, backgroundColor: palette.mediaScrim },
+  moreCircle: { padding: 5, borderRadius: RADIUS.round, backgroundColor: palette.mediaScrim },
 }));

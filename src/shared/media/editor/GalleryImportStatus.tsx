@@ -19,7 +19,7 @@ export function GalleryImportStatus({
   galleryImport,
 }: GalleryImportStatusProps): ReactElement | null {
   const { t } = useTranslation();
-  const { isBusy, progress, failureMessage, canRetry, retry, cancel, dismissFailure } =
+  const { isBusy, progress, failureMessage, canRetry, retryImport, cancelImport, dismissFailure } =
     galleryImport;
   useFailureAnnouncement(failureMessage);
 
@@ -33,7 +33,7 @@ export function GalleryImportStatus({
           <Typography variant="chip">{label}</Typography>
           <ProgressBar label={label} fraction={progress?.fraction ?? 0} />
         </View>
-        {progress && <Button variant="plain" label={t('common.cancel')} onPress={cancel} />}
+        {progress && <Button variant="plain" label={t('common.cancel')} onPress={cancelImport} />}
       </Panel>
     );
   }
@@ -57,7 +57,12 @@ export function GalleryImportStatus({
         }
       />
       {canRetry && (
-        <Button variant="secondary" icon="rotate-cw" label={t('common.retry')} onPress={retry} />
+        <Button
+          variant="secondary"
+          icon="rotate-cw"
+          label={t('common.retry')}
+          onPress={retryImport}
+        />
       )}
     </>
   );

@@ -11,9 +11,9 @@ import { useRootNavigation } from '../../routes';
 
 export interface Attachments {
   mediaItems: MediaItem[];
-  open: (mediaItem: MediaItem) => void;
-  move: (fromIndex: number, toIndex: number) => void;
-  remove: (mediaItem: MediaItem) => void;
+  openAttachment: (mediaItem: MediaItem) => void;
+  moveAttachment: (fromIndex: number, toIndex: number) => void;
+  removeAttachment: (mediaItem: MediaItem) => void;
 }
 
 export function useAttachments({ procedureId, stepId }: StepLocation): Attachments {
@@ -27,9 +27,10 @@ export function useAttachments({ procedureId, stepId }: StepLocation): Attachmen
 
   return {
     mediaItems,
-    open: ({ id }) => navigation.navigate('MediaViewer', { procedureId, mediaItemId: id }),
+    openAttachment: ({ id }) =>
+      navigation.navigate('MediaViewer', { procedureId, mediaItemId: id }),
 
-    async move(fromIndex, toIndex) {
+    async moveAttachment(fromIndex, toIndex) {
       const mediaItem = mediaItems[fromIndex];
       if (mediaItem && fromIndex !== toIndex) {
         setUncommittedItems(moveItem(mediaItems, fromIndex, toIndex));
@@ -40,7 +41,7 @@ export function useAttachments({ procedureId, stepId }: StepLocation): Attachmen
       }
     },
 
-    remove: ({ id }) =>
+    removeAttachment: ({ id }) =>
       reportSave(store.editProcedure(procedureId, (stored) => removeMediaItem(stored, id))),
   };
 }

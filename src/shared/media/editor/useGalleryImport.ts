@@ -23,12 +23,12 @@ export interface GalleryImport {
   failureMessage: string;
   canRetry: boolean;
   pickFiles: (maxCount: number) => void;
-  retry: () => void;
-  cancel: () => void;
+  retryImport: () => void;
+  cancelImport: () => void;
   dismissFailure: () => void;
 }
 
-/** An import goes on after the editor closes, and then reports its failures in a toast. */
+/** An import continues after the editor closes, and then reports its failures in a toast. */
 export function useGalleryImport(location: StepLocation): GalleryImport {
   const { t } = useTranslation();
   const store = useShopStore();
@@ -100,8 +100,8 @@ export function useGalleryImport(location: StepLocation): GalleryImport {
       removePendingFiles();
       void runImport(() => services.gallery.pickFiles(maxCount));
     },
-    retry: () => runImport(async () => takePendingFiles()),
-    cancel: () => controllerRef.current?.abort(),
+    retryImport: () => runImport(async () => takePendingFiles()),
+    cancelImport: () => controllerRef.current?.abort(),
     dismissFailure() {
       removePendingFiles();
       setResult(EMPTY_RESULT);

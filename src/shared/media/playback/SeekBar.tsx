@@ -25,8 +25,8 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps): Rea
 
   const clampSec = (seconds: number): number => Math.min(durationSec, Math.max(0, seconds));
   const getSecAt = (x: number): number => clampSec((x / width) * durationSec);
-  const shownSec = clampSec(draggedSec ?? positionSec);
-  const percent = durationSec > 0 ? (shownSec / durationSec) * 100 : 0;
+  const displayedSec = clampSec(draggedSec ?? positionSec);
+  const percent = durationSec > 0 ? (displayedSec / durationSec) * 100 : 0;
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -47,8 +47,8 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps): Rea
         aria-label={t('media.position')}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationSec)}
-        aria-valuenow={Math.round(shownSec)}
-        aria-valuetext={formatClock(shownSec)}
+        aria-valuenow={Math.round(displayedSec)}
+        aria-valuetext={formatClock(displayedSec)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => {
           const direction = nativeEvent.actionName === 'increment' ? 1 : -1;

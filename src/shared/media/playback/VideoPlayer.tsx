@@ -40,7 +40,7 @@ export function VideoPlayer({
     }
   }, [activate, shouldAutoplay]);
 
-  function play(): void {
+  function playVideo(): void {
     setHasFailed(false);
     activate();
   }
@@ -55,7 +55,7 @@ export function VideoPlayer({
       {isActive ? (
         <VideoView uri={fileStore.getFileUri(path)} onError={showFailure} />
       ) : (
-        <Touchable aria-label={t('media.playVideo')} onPress={play} style={styles.poster}>
+        <Touchable aria-label={t('media.playVideo')} onPress={playVideo} style={styles.poster}>
           {thumbnailUri !== null && <FramedImage uri={thumbnailUri} />}
           <View style={styles.playButton}>
             <Icon name="play" size={26} color={onMedia} />

@@ -14,7 +14,7 @@ interface ExclusivePlayback {
   deactivate: () => void;
 }
 
-/** One player in the app is active at most, and only while its screen is in view. */
+/** One player in the app is active at most, and only while its screen is active. */
 export function useExclusivePlayback(): ExclusivePlayback {
   const playerId = useId();
   const isScreenActive = useIsScreenActive();

@@ -5,21 +5,21 @@ import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Typography } from '../../../shared/components/Typography';
 import { createStyleHook, RADIUS, SPACING, usePalette } from '../../../shared/theme';
 
-interface VoiceStageProps {
+interface VoicePanelProps {
   icon: IconName;
   message: string;
   children: ReactNode;
 }
 
-/** What a voice note shows where a photo or video shows its picture. */
-export function VoiceStage({ icon, message, children }: VoiceStageProps): ReactElement {
+/** Fills the area that holds the image of a photo or video. */
+export function VoicePanel({ icon, message, children }: VoicePanelProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <LinearGradient colors={palette.headerGradient} style={styles.stage}>
+    <LinearGradient colors={palette.headerGradient} style={styles.panel}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.halo}>
-          <View style={styles.disc}>
+        <View style={styles.outerCircle}>
+          <View style={styles.innerCircle}>
             <Icon name={icon} size={32} color={palette.headerAccent} />
           </View>
         </View>
@@ -33,7 +33,7 @@ export function VoiceStage({ icon, message, children }: VoiceStageProps): ReactE
 }
 
 const useStyles = createStyleHook((palette) => ({
-  stage: { flex: 1, borderRadius: RADIUS.sheet },
+  panel: { flex: 1, borderRadius: RADIUS.sheet },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -41,11 +41,15 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: SPACING.md,
   },
-  halo: {
+  outerCircle: {
     alignSelf: 'center',
     padding: SPACING.md,
     borderRadius: RADIUS.round,
     backgroundColor: palette.headerSurface,
   },
-  disc: { padding: SPACING.xl, borderRadius: RADIUS.round, backgroundColor: palette.headerSurface },
+  innerCircle: {
+    padding: SPACING.xl,
+    borderRadius: RADIUS.round,
+    backgroundColor: palette.headerSurface,
+  },
 }));
