@@ -1,20 +1,20 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { createMediaTarget, type MediaTarget } from '../../support/createMediaTarget';
+import { screen, userEvent } from '@testing-library/react-native';
+import { setAppState } from '../../support/appState';
 import {
-  advanceTime,
+  doublePressButton,
+  type MediaScreens,
   pressButton,
-  renderMediaScreen,
-  setAppState,
-} from '../../support/renderMediaScreen';
+  renderMediaScreens,
+} from '../../support/renderMediaScreens';
 
-let target: MediaTarget;
+let target: MediaScreens;
 
 beforeEach(async () => {
-  target = await createMediaTarget();
+  target = await renderMediaScreens();
 });
 
 async function openCamera() {
-  await renderMediaScreen(target);
+  await target.openEditor();
   await pressButton('Take photo');
 }
 
@@ -23,13 +23,7 @@ async function takePhoto() {
   await pressButton('Shutter');
 }
 
-async function doublePressButton(name: string) {
-  const button = screen.getByRole('button', { name });
-  await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
-  await advanceTime(0);
-}
-
-test('a kept photo shows in the step’s editor', async () => {
+test('a saved photo shows in the step’s editor', async () => {
   await takePhoto();
 
   await pressButton('Use photo');

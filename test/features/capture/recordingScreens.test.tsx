@@ -1,20 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
-import { createMediaTarget, type MediaTarget } from '../../support/createMediaTarget';
+import { setAppState } from '../../support/appState';
 import {
   advanceTime,
+  type MediaScreens,
   pressButton,
-  renderMediaScreen,
-  setAppState,
-} from '../../support/renderMediaScreen';
+  renderMediaScreens,
+} from '../../support/renderMediaScreens';
 
-let target: MediaTarget;
+let target: MediaScreens;
 
 beforeEach(async () => {
-  target = await createMediaTarget();
+  target = await renderMediaScreens();
 });
 
 async function startRecording(openLabel: string, elapsedMs = 2000) {
-  await renderMediaScreen(target);
+  await target.openEditor();
   await pressButton(openLabel);
   await pressButton('Start recording');
   await advanceTime(elapsedMs);
@@ -26,13 +26,13 @@ async function recordToReview(openLabel: string) {
 }
 
 describe.each([
-  { kind: 'video', openLabel: 'Record video', keepLabel: 'Use video', limitMinutes: 3 },
-  { kind: 'audio', openLabel: 'Record voice', keepLabel: 'Use recording', limitMinutes: 10 },
-])('$openLabel', ({ kind, openLabel, keepLabel, limitMinutes }) => {
-  test('attaches the kept recording', async () => {
+  { kind: 'video', openLabel: 'Record video', saveLabel: 'Use video', limitMinutes: 3 },
+  { kind: 'audio', openLabel: 'Record voice', saveLabel: 'Use recording', limitMinutes: 10 },
+])('$openLabel', ({ kind, openLabel, saveLabel, limitMinutes }) => {
+  test('attaches the saved recording', async () => {
     await recordToReview(openLabel);
 
-    await pressButton(keepLabel);
+    await pressButton(saveLabel);
 
     expect(target.listMediaItems()).toMatchObject([{ kind }]);
   });
@@ -40,7 +40,7 @@ describe.each([
   test('leaves no temporary file but a thumbnail', async () => {
     await recordToReview(openLabel);
 
-    await pressButton(keepLabel);
+    await pressButton(saveLabel);
 
     expect(target.listCachePaths().filter((path) => !path.includes('/thumbnails/'))).toEqual([]);
   });
@@ -78,7 +78,7 @@ describe.each([
 
     await setAppState('background');
 
-    expect(screen.getByRole('button', { name: keepLabel })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: saveLabel })).toBeOnTheScreen();
   });
 
   test('keeps what was recorded when the user starts to leave and then stays', async () => {
@@ -87,7 +87,7 @@ describe.each([
 
     await pressButton('Keep it');
 
-    expect(screen.getByRole('button', { name: keepLabel })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: saveLabel })).toBeOnTheScreen();
   });
 
   test('asks before Retake discards the recording', async () => {
@@ -109,7 +109,7 @@ describe.each([
 
   test('explains a denied microphone', async () => {
     target.services.permissions.deniedNames.add('microphone');
-    await renderMediaScreen(target);
+    await target.openEditor();
 
     await pressButton(openLabel);
 
@@ -185,7 +185,7 @@ describe('voice', () => {
     expect(target.listMediaItems()[0].durationSec).toBeCloseTo(5, 0);
   });
 
-  test('a recording can be heard before it is kept', async () => {
+  test('a recording can be played before it is saved', async () => {
     await recordToReview('Record voice');
 
     await pressButton('Play voice note');

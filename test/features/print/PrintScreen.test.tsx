@@ -1,40 +1,16 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PrintScreen } from '../../../src/features/print/screens/PrintScreen';
-import { SheetProvider } from '../../../src/shared/components/sheets/SheetProvider';
-import { ToastProvider } from '../../../src/shared/components/ToastProvider';
-import { ServicesContext, ShopStoreContext } from '../../../src/shared/contexts';
-import { createI18n } from '../../../src/shared/i18n/createI18n';
 import { buildContent, createSequentialId } from '../../fixtures/builders';
-import { createFakeServices } from '../../support/createFakeServices';
-import { createTestStore } from '../../support/createTestStore';
+import { BlankScreen, renderScreens } from '../../support/renderScreens';
 
 const FAILURE_MESSAGE = /could not be printed/;
-const Stack = createNativeStackNavigator();
 
 async function renderPrintScreen(content = buildContent(), stepId?: string) {
-  const services = createFakeServices();
-  const { store } = await createTestStore({ contents: [content] });
-  const params = { procedureId: content.procedure.id, stepId };
-  render(
-    <ServicesContext value={services}>
-      <ShopStoreContext value={store}>
-        <I18nextProvider i18n={createI18n('en')}>
-          <ToastProvider>
-            <SheetProvider>
-              <NavigationContainer>
-                <Stack.Navigator>
-                  <Stack.Screen name="Print" component={PrintScreen} initialParams={params} />
-                </Stack.Navigator>
-              </NavigationContainer>
-            </SheetProvider>
-          </ToastProvider>
-        </I18nextProvider>
-      </ShopStoreContext>
-    </ServicesContext>,
+  const { services, navigate } = await renderScreens(
+    { Tabs: BlankScreen, Print: PrintScreen },
+    { contents: [content] },
   );
+  await navigate('Print', { procedureId: content.procedure.id, stepId });
   return services.printer;
 }
 
@@ -129,7 +105,7 @@ test('the step of the route is preselected', async () => {
   expect(screen.getByText('Step 2 · Task 2')).toBeVisible();
 });
 
-test('a deleted step gives way to the whole procedure', async () => {
+test('a deleted step falls back to the whole procedure', async () => {
   await renderPrintScreen(buildContent(), createSequentialId());
 
   expect(screen.getByText('The whole procedure')).toBeVisible();

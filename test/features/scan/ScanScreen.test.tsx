@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { formatProcedureLink } from '../../../src/domain/qrPayload';
 import { buildContent, createSequentialId } from '../../fixtures/builders';
+import { setAppState } from '../../support/appState';
 import { createFakeServices } from '../../support/createFakeServices';
 import { renderApp } from '../../support/renderApp';
 
@@ -19,17 +19,7 @@ async function openScanTab(services = createFakeServices()) {
   };
 }
 
-function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return act(async () => calls.forEach(([, listener]) => listener(state)));
-}
-
 jest.useFakeTimers();
-
-afterEach(() => {
-  AppState.currentState = 'active';
-});
 
 test('a code that stays in view opens its procedure with one haptic pulse', async () => {
   const { scan, device } = await openScanTab();

@@ -1,33 +1,31 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getMediaPath } from '../../../src/data/mediaFiles';
 import type { MediaKind } from '../../../src/domain/media';
-import { StepMedia } from '../../../src/shared/media/StepMedia';
 import { UNREADABLE_BYTES } from '../../fakes/mediaFixtures';
-import { createMediaTarget, type MediaTarget } from '../../support/createMediaTarget';
+import { setAppState } from '../../support/appState';
 import {
   advanceTime,
+  type MediaScreens,
   pressButton,
-  renderMediaScreen,
-  setAppState,
-} from '../../support/renderMediaScreen';
+  renderMediaScreens,
+} from '../../support/renderMediaScreens';
 
 function createStep(...kinds: MediaKind[]) {
   const mediaItems = kinds.map((kind) => ({ kind, durationSec: kind === 'photo' ? null : 24 }));
-  return createMediaTarget({ steps: [{ mediaItems }] });
+  return renderMediaScreens({ steps: [{ mediaItems }] });
 }
 
-function getFirstPath({ services, listMediaItems }: MediaTarget) {
+function getFirstPath({ services, listMediaItems }: MediaScreens) {
   return getMediaPath(services.fileStore, listMediaItems()[0].fileName);
 }
 
-async function renderStep(target: MediaTarget) {
-  const element = <StepMedia content={target.getContent()!} stepId={target.location.stepId} />;
-  const { unmountElement } = await renderMediaScreen(target, element);
-  return { unmountElement, playbacks: target.services.audioPlayer.playbacks };
+async function openStep(target: MediaScreens) {
+  await target.openStep();
+  return { goBack: target.goBack, playbacks: target.services.audioPlayer.playbacks };
 }
 
 async function playVoice(...otherKinds: MediaKind[]) {
-  const result = await renderStep(await createStep('audio', ...otherKinds));
+  const result = await openStep(await createStep('audio', ...otherKinds));
   await pressButton('Play voice note');
   return result;
 }
@@ -38,7 +36,7 @@ test.each(['photo', 'video', 'audio'] as const)(
     const target = await createStep(kind, 'photo');
     await target.services.fileStore.remove(getFirstPath(target));
 
-    await renderStep(target);
+    await openStep(target);
 
     expect(screen.getByText('Media missing')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
@@ -46,15 +44,15 @@ test.each(['photo', 'video', 'audio'] as const)(
 );
 
 test('a photo opens full screen', async () => {
-  await renderStep(await createStep('photo'));
+  await openStep(await createStep('photo'));
 
   await pressButton('Photo 1');
 
   expect(screen.getByRole('img', { name: 'Photo 1' })).toBeOnTheScreen();
 });
 
-test('the full-screen viewer goes on to the step’s next item', async () => {
-  await renderStep(await createStep('photo', 'photo'));
+test('the full-screen viewer advances to the step’s next item', async () => {
+  await openStep(await createStep('photo', 'photo'));
   await pressButton('Photo 1');
 
   await pressButton('Next');
@@ -64,14 +62,14 @@ test('the full-screen viewer goes on to the step’s next item', async () => {
 
 describe('video', () => {
   test('shows its duration and mounts no player before a tap', async () => {
-    await renderStep(await createStep('video'));
+    await openStep(await createStep('video'));
 
     expect(screen.getByRole('button', { name: 'Play video' })).toHaveTextContent(/0:24/);
     expect(screen.queryByTestId('video-view')).toBeNull();
   });
 
   test('playing a second video unmounts the first', async () => {
-    await renderStep(await createStep('video', 'video'));
+    await openStep(await createStep('video', 'video'));
     fireEvent.press(screen.getAllByRole('button', { name: 'Play video' })[0]);
 
     await pressButton('Play video');
@@ -80,7 +78,7 @@ describe('video', () => {
   });
 
   test('a playback error is shown', async () => {
-    await renderStep(await createStep('video'));
+    await openStep(await createStep('video'));
     await pressButton('Play video');
 
     fireEvent(screen.getByTestId('video-view'), 'error');
@@ -152,15 +150,15 @@ describe('voice note', () => {
   });
 
   test('stops when its step is unmounted', async () => {
-    const { playbacks, unmountElement } = await playVoice();
+    const { playbacks, goBack } = await playVoice();
 
-    unmountElement();
+    await goBack();
 
     expect(playbacks[0].isPlaying).toBe(false);
   });
 
   test('stops when paused before the player has started', async () => {
-    const { playbacks } = await renderStep(await createStep('audio'));
+    const { playbacks } = await openStep(await createStep('audio'));
 
     fireEvent.press(screen.getByRole('button', { name: 'Play voice note' }));
     fireEvent.press(screen.getByRole('button', { name: 'Pause voice note' }));
@@ -172,7 +170,7 @@ describe('voice note', () => {
   test('says so when its file cannot be decoded', async () => {
     const target = await createStep('audio');
     await target.services.fileStore.setFile(getFirstPath(target), UNREADABLE_BYTES);
-    await renderStep(target);
+    await openStep(target);
 
     await pressButton('Play voice note');
 

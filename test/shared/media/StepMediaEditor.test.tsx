@@ -1,21 +1,28 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { UNREADABLE_BYTES } from '../../fakes/mediaFixtures';
-import { buildMediaFields, createMediaTarget } from '../../support/createMediaTarget';
-import { advanceTime, pressButton, renderMediaScreen } from '../../support/renderMediaScreen';
+import { buildMediaFields } from '../../support/createMediaTarget';
+import {
+  advanceTime,
+  doublePressButton,
+  pressButton,
+  renderMediaScreens,
+} from '../../support/renderMediaScreens';
 
 const PHOTO_AND_VOICE = { steps: [{ mediaItems: [{}, { kind: 'audio' as const }] }] };
 
 async function renderFullDiskImport() {
-  const target = await createMediaTarget();
+  const target = await renderMediaScreens();
   target.services.fileStore.disk.freeByteCount = 0;
-  const { unmountElement } = await renderMediaScreen(target);
+  await target.openEditor();
   await pressButton('Pick from gallery');
-  return { ...target, unmountElement };
+  return target;
 }
 
 describe('limits', () => {
   test('a full step disables adding and says why', async () => {
-    await renderMediaScreen(await createMediaTarget(buildMediaFields(10)));
+    const target = await renderMediaScreens(buildMediaFields(10));
+
+    await target.openEditor();
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
     expect(screen.getByText(/A step holds up to 10/)).toBeOnTheScreen();
@@ -25,19 +32,19 @@ describe('limits', () => {
     [199_999_999, 1],
     [200_000_000, 0],
   ])('with %d bytes free there are %d storage warnings', async (freeByteCount, expectedCount) => {
-    const target = await createMediaTarget();
+    const target = await renderMediaScreens();
     target.services.fileStore.disk.freeByteCount = freeByteCount;
 
-    await renderMediaScreen(target);
+    await target.openEditor();
 
     expect(screen.queryAllByText(/under 200 MB free/)).toHaveLength(expectedCount);
   });
 });
 
 describe('gallery', () => {
-  test('the picker allows as many files as the step has room for', async () => {
-    const target = await createMediaTarget(buildMediaFields(7));
-    await renderMediaScreen(target);
+  test('the picker allows as many files as the step has free slots', async () => {
+    const target = await renderMediaScreens(buildMediaFields(7));
+    await target.openEditor();
 
     await pressButton('Pick from gallery');
 
@@ -45,23 +52,22 @@ describe('gallery', () => {
   });
 
   test('a double tap opens the picker once', async () => {
-    const target = await createMediaTarget();
-    await renderMediaScreen(target);
-    const button = screen.getByRole('button', { name: 'Pick from gallery' });
+    const target = await renderMediaScreens();
+    await target.openEditor();
 
-    await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+    await doublePressButton('Pick from gallery');
 
     expect(target.services.gallery.requestedMaxCounts).toHaveLength(1);
   });
 
   test('each kind of skipped file is explained', async () => {
-    const target = await createMediaTarget();
+    const target = await renderMediaScreens();
     target.services.gallery.selections = [
       { kind: 'video', durationSec: 200 },
       { kind: 'video', durationSec: 300 },
       { kind: 'photo', bytes: UNREADABLE_BYTES },
     ];
-    await renderMediaScreen(target);
+    await target.openEditor();
 
     await pressButton('Pick from gallery');
 
@@ -71,9 +77,9 @@ describe('gallery', () => {
   });
 
   test('a failure of the picker is explained', async () => {
-    const target = await createMediaTarget();
+    const target = await renderMediaScreens();
     target.services.gallery.pickError = new Error('others');
-    await renderMediaScreen(target);
+    await target.openEditor();
 
     await pressButton('Pick from gallery');
 
@@ -98,22 +104,21 @@ describe('gallery', () => {
   });
 
   test('closing the editor removes the files kept for Retry', async () => {
-    const { listCachePaths, unmountElement } = await renderFullDiskImport();
+    const { listCachePaths, goBack } = await renderFullDiskImport();
 
-    unmountElement();
-    await advanceTime(0);
+    await goBack();
 
     expect(listCachePaths()).toEqual([]);
   });
 
-  test('an import goes on after the editor closes, and reports what it skipped', async () => {
-    const target = await createMediaTarget();
+  test('an import continues after the editor closes, and reports what it skipped', async () => {
+    const target = await renderMediaScreens();
     const { gallery, videoEncoder } = target.services;
     gallery.selections = [{ kind: 'video' }, { kind: 'video', durationSec: 200 }];
     videoEncoder.isSlow = true;
-    const { unmountElement } = await renderMediaScreen(target);
+    await target.openEditor();
     await pressButton('Pick from gallery');
-    unmountElement();
+    await target.goBack();
 
     await act(async () => videoEncoder.finishJob?.());
 
@@ -124,8 +129,8 @@ describe('gallery', () => {
 
 describe('attachments', () => {
   test('removing asks first', async () => {
-    const target = await createMediaTarget(PHOTO_AND_VOICE);
-    await renderMediaScreen(target);
+    const target = await renderMediaScreens(PHOTO_AND_VOICE);
+    await target.openEditor();
     await pressButton('More for Photo 1');
 
     await pressButton('Remove');
@@ -135,8 +140,8 @@ describe('attachments', () => {
   });
 
   test('a confirmed removal removes the item', async () => {
-    const target = await createMediaTarget(PHOTO_AND_VOICE);
-    await renderMediaScreen(target);
+    const target = await renderMediaScreens(PHOTO_AND_VOICE);
+    await target.openEditor();
     await pressButton('More for Photo 1');
     await pressButton('Remove');
 
@@ -146,8 +151,8 @@ describe('attachments', () => {
   });
 
   test('the menu moves an item', async () => {
-    const target = await createMediaTarget(PHOTO_AND_VOICE);
-    await renderMediaScreen(target);
+    const target = await renderMediaScreens(PHOTO_AND_VOICE);
+    await target.openEditor();
     await pressButton('More for Photo 1');
 
     await pressButton('Move later');
@@ -156,8 +161,8 @@ describe('attachments', () => {
   });
 
   test('an accessibility action moves an item', async () => {
-    const target = await createMediaTarget(PHOTO_AND_VOICE);
-    await renderMediaScreen(target);
+    const target = await renderMediaScreens(PHOTO_AND_VOICE);
+    await target.openEditor();
     const tile = screen.getByRole('button', { name: 'Voice note 2' });
 
     fireEvent(tile, 'accessibilityAction', { nativeEvent: { actionName: 'moveEarlier' } });
@@ -167,8 +172,8 @@ describe('attachments', () => {
   });
 
   test('a move that cannot be stored is undone and reported', async () => {
-    const target = await createMediaTarget(PHOTO_AND_VOICE);
-    await renderMediaScreen(target);
+    const target = await renderMediaScreens(PHOTO_AND_VOICE);
+    await target.openEditor();
     await pressButton('More for Photo 1');
     target.services.fileStore.disk.freeByteCount = 0;
 
