@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/shared/session/DoubleTapGuard';
 import { setAppState } from '../../support/appState';
 import {
+  advanceTime,
   doublePressButton,
   type MediaScreens,
   pressButton,
@@ -21,6 +23,7 @@ async function openCamera() {
 async function takePhoto() {
   await openCamera();
   await pressButton('Shutter');
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 test('a saved photo shows in the step’s editor', async () => {
@@ -37,6 +40,15 @@ test('a double tap on the shutter takes one photo', async () => {
   await doublePressButton('Shutter');
 
   expect(target.services.camera.photoCount).toBe(1);
+});
+
+test('the second tap of a double tap on the shutter does not save the photo', async () => {
+  await openCamera();
+  await pressButton('Shutter');
+
+  await pressButton('Use photo');
+
+  expect(target.listMediaItems()).toEqual([]);
 });
 
 test('a double tap on Use photo attaches it once', async () => {

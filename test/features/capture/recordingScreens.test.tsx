@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/shared/session/DoubleTapGuard';
 import { setAppState } from '../../support/appState';
 import {
   advanceTime,
@@ -23,6 +24,7 @@ async function startRecording(openLabel: string, elapsedMs = 2000) {
 async function recordToReview(openLabel: string) {
   await startRecording(openLabel);
   await pressButton('Stop recording');
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 describe.each([
@@ -179,6 +181,7 @@ describe('voice', () => {
     await startRecording('Record voice', 5000);
     target.services.voiceRecorder.interrupt();
     await advanceTime(2000);
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 
     await pressButton('Use recording');
 

@@ -5,6 +5,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { ConfirmSheet } from '../../../shared/components/sheets/ConfirmSheet';
 import { LowStorageNotice } from '../../../shared/media/LowStorageNotice';
 import { useFailureAnnouncement } from '../../../shared/media/useFailureAnnouncement';
+import { DoubleTapGuard } from '../../../shared/session/DoubleTapGuard';
 import { RADIUS, SPACING } from '../../../shared/theme';
 import type { Capture } from '../viewmodels/useCapture';
 import { useDiscardPrompt } from '../viewmodels/useDiscardPrompt';
@@ -41,7 +42,10 @@ export function CaptureFrame({
       footer={
         <View style={styles.controls}>
           {source ? (
-            <ReviewControls capture={capture} onRetake={discardPrompt.requestRetake} />
+            // The save button appears at the position of the shutter.
+            <DoubleTapGuard>
+              <ReviewControls capture={capture} onRetake={discardPrompt.requestRetake} />
+            </DoubleTapGuard>
           ) : (
             controls
           )}
