@@ -38,7 +38,7 @@ export async function pickFromGallery(page: Page, t: TFunction, files: PickedFil
   await (await fileChooser).setFiles(files);
 }
 
-/** Deletes the preview phone's media files behind the app's back, and relaunches it. */
+/** Deletes the preview phone's media files directly in IndexedDB, and relaunches it. */
 export async function deleteMediaFiles(page: Page) {
   await page.evaluate(
     () =>

@@ -111,14 +111,14 @@ test('a full disk keeps the photo on screen and says why', async () => {
   expect(screen.getByRole('img', { name: 'The photo you took' })).toBeOnTheScreen();
 });
 
-test('Retry stores the photo once there is space', async () => {
+test('Save again stores the photo once there is space', async () => {
   const { disk } = target.services.fileStore;
   await takePhoto();
   disk.freeByteCount = 0;
   await pressButton('Use photo');
   disk.freeByteCount = 1e9;
 
-  await pressButton('Retry');
+  await pressButton('Save again');
 
   expect(target.listMediaItems()).toHaveLength(1);
 });

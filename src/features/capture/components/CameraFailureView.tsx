@@ -5,6 +5,7 @@ import { BarHeader } from '../../../shared/components/BarHeader';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ScreenFrame } from '../../../shared/components/ScreenFrame';
+import { useTargetStepTitle } from '../viewmodels/useTargetStepTitle';
 
 interface CameraFailureViewProps {
   kind: MediaKind;
@@ -13,8 +14,10 @@ interface CameraFailureViewProps {
 
 export function CameraFailureView({ kind, onRetry }: CameraFailureViewProps): ReactElement {
   const { t } = useTranslation();
+  const stepTitle = useTargetStepTitle();
+  const title = t(`capture.${kind}.title`);
   return (
-    <ScreenFrame header={<BarHeader dismissKind="close" title={t(`capture.${kind}.title`)} />}>
+    <ScreenFrame header={<BarHeader dismissKind="close" title={title} subtitle={stepTitle} />}>
       <EmptyState
         icon="camera-off"
         tone="neutral"

@@ -44,8 +44,8 @@ export function ReviewControls({ capture, onRetake }: ReviewControlsProps): Reac
         onPress={onRetake}
       />
       <Button
-        icon={failureMessage ? 'rotate-cw' : 'check'}
-        label={failureMessage ? t('common.retry') : t(`capture.${kind}.keep`)}
+        icon="check"
+        label={t(failureMessage ? 'capture.saveAgain' : `capture.${kind}.keep`)}
         isBusy={isSaving}
         onPress={capture.save}
       />

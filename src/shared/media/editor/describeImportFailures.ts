@@ -3,17 +3,17 @@ import type { GalleryFailure } from '../../../data/media/importGalleryFiles';
 
 const SKIP_FAILURES = ['tooLong', 'unreadable', 'stepFull'] as const;
 
-/** One line for each kind of failure, and an empty string for none. */
+/** One paragraph for each kind of failure, and an empty string for none. */
 export function describeImportFailures(t: TFunction, failures: readonly GalleryFailure[]): string {
-  const skipLines = SKIP_FAILURES.map((skipFailure) => {
+  const skipMessages = SKIP_FAILURES.map((skipFailure) => {
     const count = failures.filter((failure) => failure === skipFailure).length;
     return count > 0 && t(`media.skipped.${skipFailure}`, { count });
   });
   return [
-    ...skipLines,
+    ...skipMessages,
     failures.includes('storageFull') && t('common.saveError.storageFull'),
     failures.includes('writeFailed') && t('common.saveError.unknown'),
   ]
     .filter(Boolean)
-    .join('\n');
+    .join('\n\n');
 }
