@@ -36,8 +36,6 @@ export function CategoryChoiceSheet({
         <SelectionRow
           key={id ?? 'uncategorized'}
           kind="radio"
-          icon={id ? 'folder' : 'inbox'}
-          tone={id ? 'accent' : 'neutral'}
           title={name}
           aria-label={name}
           isSelected={id === categoryId}

@@ -78,7 +78,7 @@ describe('the category', () => {
 
     await pressButtons('Category: Uncategorized', 'New category');
     typeText('Name', 'Kitchen');
-    await pressButtons('Add');
+    await pressButtons('Save');
 
     expect(getButton('Category: Kitchen')).toBeOnTheScreen();
   });

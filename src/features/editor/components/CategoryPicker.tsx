@@ -2,13 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { createCategory } from '../../../domain/categories';
-import { Button } from '../../../shared/components/Button';
+import { findCategory } from '../../../domain/shopState';
 import { Chip } from '../../../shared/components/Chip';
-import { SelectionRow } from '../../../shared/components/SelectionRow';
-import { BottomSheet } from '../../../shared/components/sheets/BottomSheet';
-import { NameSheet } from '../../../shared/components/sheets/NameSheet';
 import { useShopStore } from '../../../shared/contexts';
 import { useShopState } from '../../../shared/hooks/useShopState';
+import { CategoryChoiceSheet } from '../../../shared/procedures/CategoryChoiceSheet';
+import { CategoryNameSheet } from '../../../shared/procedures/CategoryNameSheet';
 
 interface CategoryPickerProps {
   categoryId: string | null;
@@ -18,11 +17,9 @@ interface CategoryPickerProps {
 export function CategoryPicker({ categoryId, onChange }: CategoryPickerProps): ReactElement {
   const { t } = useTranslation();
   const store = useShopStore();
-  const categories = useShopState((state) => state.categories);
-  const [openSheet, setOpenSheet] = useState<'list' | 'newCategory' | null>(null);
-  const choices = [...categories, { id: null, name: t('common.uncategorized') }];
-  const categoryName = categories.find(({ id }) => id === categoryId)?.name;
-  const label = categoryName ?? t('common.uncategorized');
+  const category = useShopState((state) => findCategory(state, categoryId));
+  const [openSheet, setOpenSheet] = useState<'choice' | 'newCategory' | null>(null);
+  const label = category?.name ?? t('common.uncategorized');
 
   async function addCategory(name: string): Promise<void> {
     const id = store.createId();
@@ -42,47 +39,20 @@ export function CategoryPicker({ categoryId, onChange }: CategoryPickerProps): R
         aria-label={t('editor.category.current', { name: label })}
         onPress={() => {
           Keyboard.dismiss();
-          setOpenSheet('list');
+          setOpenSheet('choice');
         }}
       />
-      {openSheet === 'list' && (
-        <BottomSheet
+      {openSheet === 'choice' && (
+        <CategoryChoiceSheet
           title={t('editor.category.title')}
-          onClose={() => setOpenSheet(null)}
-          footer={
-            <Button
-              variant="dashed"
-              icon="plus"
-              label={t('common.newCategory')}
-              onPress={() => setOpenSheet('newCategory')}
-            />
-          }
-        >
-          {choices.map(({ id, name }) => (
-            <SelectionRow
-              key={id ?? 'uncategorized'}
-              kind="radio"
-              icon={id ? 'folder' : 'inbox'}
-              tone={id ? 'accent' : 'neutral'}
-              title={name}
-              aria-label={name}
-              isSelected={id === categoryId}
-              onPress={() => {
-                setOpenSheet(null);
-                onChange(id);
-              }}
-            />
-          ))}
-        </BottomSheet>
-      )}
-      {openSheet === 'newCategory' && (
-        <NameSheet
-          title={t('common.newCategory')}
-          existingNames={choices.map(({ name }) => name)}
-          submitLabel={t('common.add')}
-          onSubmit={addCategory}
+          categoryId={categoryId}
+          onChange={onChange}
+          onAddCategory={() => setOpenSheet('newCategory')}
           onClose={() => setOpenSheet(null)}
         />
+      )}
+      {openSheet === 'newCategory' && (
+        <CategoryNameSheet onSubmit={addCategory} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );

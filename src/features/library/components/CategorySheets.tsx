@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Category } from '../../../domain/records';
 import { ConfirmSheet } from '../../../shared/components/sheets/ConfirmSheet';
 import { MenuSheet } from '../../../shared/components/sheets/MenuSheet';
-import { NameSheet } from '../../../shared/components/sheets/NameSheet';
 import { useShopState } from '../../../shared/hooks/useShopState';
 import type { LibraryActions } from '../viewmodels/useLibraryActions';
 import type { ShowSheet } from '../viewmodels/useLibraryViewModel';
@@ -56,31 +55,6 @@ export function CategoryMenuSheet({
           onPress: () => showSheet({ kind: 'deleteCategory', category }),
         },
       ]}
-    />
-  );
-}
-
-interface CategoryNameSheetProps {
-  /** The category to rename; absent for a new one. */
-  category?: Category;
-  onSubmit: (name: string) => Promise<void>;
-  onClose: () => void;
-}
-
-export function CategoryNameSheet({
-  category,
-  ...formProps
-}: CategoryNameSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const categories = useShopState((state) => state.categories);
-  const otherNames = categories.filter(({ id }) => id !== category?.id).map(({ name }) => name);
-  return (
-    <NameSheet
-      title={t(category ? 'library.category.rename' : 'common.newCategory')}
-      placeholder={t('library.category.namePlaceholder')}
-      initialName={category?.name}
-      existingNames={[...otherNames, t('common.uncategorized')]}
-      {...formProps}
     />
   );
 }

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../shared/components/sheets/MenuSheet';
 import { useShopState } from '../../../shared/hooks/useShopState';
+import { CategoryNameSheet } from '../../../shared/procedures/CategoryNameSheet';
 import { DeleteProcedureSheet } from '../../../shared/procedures/DeleteProcedureSheet';
 import type { CardCommandOptions } from '../viewmodels/useCardCommands';
 import type { LibrarySheet } from '../viewmodels/useLibraryViewModel';
 import { CardMenuSheet, MoveToCategorySheet } from './CardSheets';
-import { CategoryMenuSheet, CategoryNameSheet, DeleteCategorySheet } from './CategorySheets';
+import { CategoryMenuSheet, DeleteCategorySheet } from './CategorySheets';
 
 interface SheetProps extends CardCommandOptions {
   onClose: () => void;
