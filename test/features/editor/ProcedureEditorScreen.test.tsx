@@ -251,6 +251,19 @@ describe('rendering', () => {
     expect(getRowProps('Task 1')).toBe(expectedProps);
   });
 
+  test('a keystroke in the title re-renders neither the list nor the chips', async () => {
+    await openProcedure();
+    const controlNames = ['Add step', 'Add question', 'Category: Uncategorized'];
+    const expectedProps = controlNames.map((name) => getButton(name).props);
+
+    typeText('Title', 'Close the till');
+
+    const renderedNames = controlNames.filter(
+      (name, index) => getButton(name).props !== expectedProps[index],
+    );
+    expect(renderedNames).toEqual([]);
+  });
+
   test('typing in a step re-renders only the row of that step', async () => {
     await openProcedure({ steps: [{}, {}] });
     await pressButtons(/Task 1/);

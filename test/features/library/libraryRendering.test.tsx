@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import * as shopLoader from '../../../src/data/loadShopStore';
 import * as libraryRows from '../../../src/features/library/viewmodels/libraryRows';
+import * as dragList from '../../../src/shared/components/DragList';
 import * as procedureCard from '../../../src/shared/procedures/ProcedureCard';
 import { buildLargeShop } from '../../fixtures/largeShop';
 import { renderApp } from '../../support/renderApp';
@@ -70,4 +71,14 @@ test('search results follow a title that was changed in the editor', async () =>
   await user.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(await screen.findByRole('heading', { name: 'Nothing found' })).toBeVisible();
+});
+
+test('opening a menu does not render the list', async () => {
+  const listSpy = jest.spyOn(dragList, 'DragList');
+  const { user } = await renderApp({ ...buildLargeShop(3), progress: [] });
+  listSpy.mockClear();
+
+  await user.press(screen.getByHintText(FIRST_TITLE));
+
+  expect(listSpy).not.toHaveBeenCalled();
 });

@@ -1,17 +1,14 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
 import type { ProcedureFields } from '../../../domain/procedureFields';
 import { isBlank } from '../../../domain/text';
 import { TextField } from '../../../shared/components/TextField';
-import { Typography } from '../../../shared/components/Typography';
-import { SPACING } from '../../../shared/theme';
 import type { Autosave } from '../services/Autosave';
 import { useAutosaveFields } from '../viewmodels/useAutosave';
 import type { FieldEvents } from '../viewmodels/useFieldScroll';
-import { CategoryPicker } from './CategoryPicker';
-import { LabelChips } from './LabelChips';
+import { CategoryAndLabels } from './CategoryAndLabels';
 
 interface ProcedureFormProps {
   autosave: Autosave<ProcedureFields>;
@@ -54,31 +51,11 @@ export function ProcedureForm({
         onChangeText={(description) => autosave.update({ description })}
         {...fieldEvents}
       />
-      <View>
-        <Typography variant="caption" isSecondary>
-          {t('editor.procedure.categoryAndLabels')}
-        </Typography>
-        <View style={styles.chips}>
-          <CategoryPicker
-            categoryId={fields.categoryId}
-            onChange={(categoryId) => autosave.updateAndFlush({ categoryId })}
-          />
-          <LabelChips
-            labels={fields.labels}
-            onChange={(labels) => autosave.updateAndFlush({ labels })}
-          />
-        </View>
-      </View>
+      <CategoryAndLabels
+        categoryId={fields.categoryId}
+        labels={fields.labels}
+        autosave={autosave}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    marginTop: 2,
-  },
-});

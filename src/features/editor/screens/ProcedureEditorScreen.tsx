@@ -19,6 +19,7 @@ export function ProcedureEditorScreen(): ReactElement {
     <EditorFrame
       title={t(isNew ? 'editor.procedure.newTitle' : 'editor.procedure.editTitle')}
       isStored={content !== undefined}
+      autosave={autosave}
       exit={viewModel.exit}
       menuButton={
         <IconButton icon="more-horizontal" label={t('common.more')} onPress={viewModel.openMenu} />

@@ -41,6 +41,7 @@ function QuestionEditor({ location, onOpenQuestion }: QuestionEditorProps): Reac
       title={t('editor.question.position', { number: questionIndex + 1, total: questionCount })}
       subtitle={viewModel.procedureTitle}
       isStored={isStored}
+      autosave={autosave}
       exit={exit}
       footer={
         <EditorFooter

@@ -31,6 +31,7 @@ function StepEditor({ location, onOpenStep }: StepEditorProps): ReactElement {
       title={t('common.stepPosition', { number: stepIndex + 1, total: stepCount })}
       subtitle={viewModel.procedureTitle}
       isStored={isStored}
+      autosave={autosave}
       exit={exit}
       footer={
         <EditorFooter

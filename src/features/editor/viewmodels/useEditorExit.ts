@@ -1,15 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
 import { useRootNavigation } from '../../../shared/routes';
-import type { Autosave, SaveStatus } from '../services/Autosave';
+import type { Autosave } from '../services/Autosave';
 
 export interface EditorExit {
-  saveStatus: SaveStatus;
-  saveError: unknown;
-  retrySave: () => void;
   /** Defined while the user is asked whether to give up unsaved text. */
   discardAndLeave: (() => void) | undefined;
   cancelLeave: () => void;
@@ -20,12 +15,10 @@ export interface EditorExit {
   deleteAndLeave: (deleteRecord: () => Promise<void>, leave: () => void) => Promise<void>;
 }
 
-/** Every way out of an editor, Android Back and the iOS swipe included. */
+/** The actions that close an editor or replace its record. */
 export function useEditorExit<Fields>(autosave: Autosave<Fields>): EditorExit {
   const navigation = useRootNavigation();
   const reportSave = useSaveReporter();
-  const saveStatus = useStore(autosave.stateStore, () => autosave.getStatus());
-  const saveError = useStore(autosave.stateStore, (state) => state.failure?.error);
   const [blockedExit, setBlockedExit] = useState<{ leave: () => void } | null>(null);
   const isSavingRef = useRef(false);
 
@@ -56,14 +49,7 @@ export function useEditorExit<Fields>(autosave: Autosave<Fields>): EditorExit {
     }
   }
 
-  usePreventRemove(saveStatus !== 'saved', ({ data }) =>
-    saveAndLeave(() => navigation.dispatch(data.action)),
-  );
-
   return {
-    saveStatus,
-    saveError,
-    retrySave: () => autosave.flush(),
     discardAndLeave: blockedExit
       ? () => {
           autosave.discardChanges();

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DragEndParams, RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -26,7 +26,7 @@ interface LibraryListProps {
   showSheet: ShowSheet;
 }
 
-export function LibraryList({
+function LibraryListContent({
   rows,
   query,
   isSearching,
@@ -108,6 +108,8 @@ export function LibraryList({
     />
   );
 }
+
+export const LibraryList = memo(LibraryListContent);
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },

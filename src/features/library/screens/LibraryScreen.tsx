@@ -39,12 +39,12 @@ export function LibraryScreen(): ReactElement {
       return <EmptyLibrary actions={actions} />;
     }
     if (library.rows.length === 0) {
-      return <NoResults query={query} onClear={() => setQuery('')} />;
+      return <NoResults query={library.appliedQuery} onClear={() => setQuery('')} />;
     }
     return (
       <LibraryList
         rows={library.rows}
-        query={query}
+        query={library.appliedQuery}
         isSearching={isSearching}
         footer={hasProcedures ? undefined : <EmptyLibrary actions={actions} />}
         actions={actions}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Category } from '../../../domain/records';
 import { normalizeSearchText } from '../../../domain/search';
@@ -21,6 +21,8 @@ interface LibraryViewModel {
   hasCategories: boolean;
   query: string;
   setQuery: (query: string) => void;
+  /** The query that `rows` match, which lags behind `query` during fast typing. */
+  appliedQuery: string;
   isSearching: boolean;
   rows: LibraryRow[];
   toggleCategory: (categoryId: string | null) => void;
@@ -42,7 +44,9 @@ export function useLibraryViewModel(): LibraryViewModel {
   if (procedureCount === 0 && query !== '') {
     setQuery('');
   }
-  const normalizedQuery = normalizeSearchText(query);
+  // The field shows a keystroke first; the rows follow in a render that the next one can interrupt.
+  const appliedQuery = useDeferredValue(query);
+  const normalizedQuery = normalizeSearchText(appliedQuery);
   const { rows, toggleCategory, moveCard } = useLibraryRows(state, normalizedQuery);
   const actions = useLibraryActions(moveCard);
 
@@ -62,6 +66,7 @@ export function useLibraryViewModel(): LibraryViewModel {
     hasCategories: categoryCount > 0,
     query,
     setQuery,
+    appliedQuery,
     isSearching: normalizedQuery !== '',
     rows,
     toggleCategory,
