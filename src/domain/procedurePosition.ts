@@ -5,7 +5,7 @@ import { SORT_INDEX_GAP } from './sortIndex';
 
 type ProcedureOrder = ShopState['procedureIdsByCategoryId'];
 
-/** Where a card stands in the Library. An `index` past the category's end means last. */
+/** A card's position in the Library. An `index` past the category's end means last. */
 export interface ProcedurePosition {
   procedureId: string;
   categoryId: string | null;

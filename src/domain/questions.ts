@@ -10,7 +10,7 @@ export interface QuestionLocation {
   questionIndex: number;
 }
 
-export interface OptionField {
+interface OptionField {
   /** Stable while other options are added and removed. */
   key: number;
   text: string;
@@ -24,7 +24,7 @@ export interface QuestionFields {
   correctOptionKey: number | null;
 }
 
-export type QuestionGap = 'missingText' | 'blankOption' | 'missingAnswer';
+export type IncompleteReason = 'missingText' | 'blankOption' | 'missingAnswer';
 
 function createOptionField(text: string, key: number): OptionField {
   return { key, text, storableText: text };
@@ -94,8 +94,8 @@ export function hasOverLimitQuestionText({ text, options }: QuestionFields): boo
   );
 }
 
-/** The first thing that keeps `question` out of the quiz. */
-export function findQuestionGap(question: QuizQuestion): QuestionGap | null {
+/** The first reason for which the quiz excludes `question`; `null` if it is complete. */
+export function getIncompleteReason(question: QuizQuestion): IncompleteReason | null {
   if (isBlank(question.text)) {
     return 'missingText';
   }

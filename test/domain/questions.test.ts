@@ -1,7 +1,7 @@
 import {
   addOption,
   applyQuestionFields,
-  findQuestionGap,
+  getIncompleteReason,
   getQuestionFields,
   hasOverLimitQuestionText,
   type QuestionFields,
@@ -102,6 +102,6 @@ test.each([
   [{ text: ' ' }, 'missingText'],
   [{ options: ['Red', ''] }, 'blankOption'],
   [{ correctIndex: null }, 'missingAnswer'],
-])('the gap of a question with %j is %s', (changedFields, expectedGap) => {
-  expect(findQuestionGap({ ...question, ...changedFields })).toBe(expectedGap);
+])('a question with %j has the incomplete reason %s', (changedFields, expectedReason) => {
+  expect(getIncompleteReason({ ...question, ...changedFields })).toBe(expectedReason);
 });

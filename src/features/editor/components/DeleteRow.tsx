@@ -10,7 +10,7 @@ interface DeleteRowProps {
   onPress: () => void;
 }
 
-/** The quiet destructive action that ends a form. */
+/** The low-emphasis destructive button at the end of a form. */
 export function DeleteRow({ label, onPress }: DeleteRowProps): ReactElement {
   const color = usePalette().tones.danger.foreground;
   return (

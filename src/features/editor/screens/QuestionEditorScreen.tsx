@@ -33,7 +33,7 @@ interface QuestionEditorProps {
 function QuestionEditor({ location, onOpenQuestion }: QuestionEditorProps): ReactElement {
   const { t } = useTranslation();
   const viewModel = useQuestionEditorViewModel(location, onOpenQuestion);
-  const { autosave, exit, isStored, questionCount, gap } = viewModel;
+  const { autosave, exit, isStored, questionCount, incompleteReason } = viewModel;
   const { questionIndex } = location;
 
   return (
@@ -57,7 +57,9 @@ function QuestionEditor({ location, onOpenQuestion }: QuestionEditorProps): Reac
           <QuestionForm autosave={autosave} fieldEvents={fieldEvents} isNew={!isStored} />
         )}
       >
-        {gap && <Notice message={t(`editor.question.gap.${gap}`)} />}
+        {incompleteReason && (
+          <Notice message={t(`editor.question.incompleteReason.${incompleteReason}`)} />
+        )}
         {isStored && (
           <DeleteRow label={t('editor.deleteQuestion.action')} onPress={viewModel.requestDelete} />
         )}

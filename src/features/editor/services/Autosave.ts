@@ -78,7 +78,7 @@ export class Autosave<Fields> {
     return this.isPaused || this.getStatus() === 'saved';
   }
 
-  /** Gives up the pending write, so that closing the editor does not attempt it again. */
+  /** Cancels the pending write, so that closing the editor does not attempt it again. */
   discardChanges(): void {
     this.stateStore.setState({ isDirty: false, failure: null });
   }

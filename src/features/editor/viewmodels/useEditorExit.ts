@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../../shared/routes';
 import type { Autosave } from '../services/Autosave';
 
 export interface EditorExit {
-  /** Defined while the user is asked whether to give up unsaved text. */
+  /** Defined while the user is asked whether to discard unsaved text. */
   discardAndLeave: (() => void) | undefined;
   cancelLeave: () => void;
   goBack: () => void;

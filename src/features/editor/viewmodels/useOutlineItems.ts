@@ -35,7 +35,7 @@ export function useOutlineItems(
   function dropItem({ data, from, to }: DragEndParams<OutlineItem>): void {
     const entry = data[to];
     if (entry && from !== to) {
-      // An entry dropped in the other section lands at the nearest end of its own.
+      // An entry dropped in the other section moves to the nearest end of its own.
       const toIndex = data.filter(({ kind }) => kind === entry.kind).indexOf(entry);
       setDrop({ items: data, entryId: entry.id, toIndex });
     }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import {
   applyQuestionFields,
   findQuestion,
-  findQuestionGap,
+  getIncompleteReason,
   getQuestionFields,
   hasOverLimitQuestionText,
   hasQuestionText,
   type QuestionFields,
-  type QuestionGap,
+  type IncompleteReason,
   type QuestionLocation,
   removeQuestion,
 } from '../../../domain/questions';
@@ -26,7 +26,7 @@ interface QuestionEditorViewModel {
   isStored: boolean;
   /** Includes this question, stored or not. */
   questionCount: number;
-  gap: QuestionGap | null;
+  incompleteReason: IncompleteReason | null;
   isDeletePromptOpen: boolean;
   addNextQuestion: () => void;
   requestDelete: () => void;
@@ -76,7 +76,7 @@ export function useQuestionEditorViewModel(
     procedureTitle: content?.procedure.title,
     isStored: question !== undefined,
     questionCount: (content?.quizQuestions.length ?? 0) + (question ? 0 : 1),
-    gap: question ? findQuestionGap(question) : null,
+    incompleteReason: question ? getIncompleteReason(question) : null,
     isDeletePromptOpen,
     addNextQuestion: () =>
       hasQuestionText(autosave.getFields())

@@ -9,7 +9,8 @@ import { SPACING } from '../../../shared/theme';
 import { getDropPosition, getRowKey, isCardRow, type LibraryRow } from '../viewmodels/libraryRows';
 import type { LibraryActions } from '../viewmodels/useLibraryActions';
 import type { ShowSheet } from '../viewmodels/useLibraryViewModel';
-import { CategoryHeader, CategoryPlaceholder } from './CategoryRow';
+import { CategoryHeader } from './CategoryHeader';
+import { CategoryPlaceholder } from './CategoryPlaceholder';
 import { LibraryCard } from './LibraryCard';
 
 /** The rendered rows span this many screen heights. */

@@ -11,7 +11,7 @@ import { combineChangeSets } from '../../../domain/changeSet';
 import { moveProcedure, type ProcedurePosition } from '../../../domain/procedurePosition';
 import { findCategory, getContent } from '../../../domain/shopState';
 import { useToast } from '../../../shared/components/ToastProvider';
-import { useServices, useShopStore } from '../../../shared/contexts';
+import { useShopStore } from '../../../shared/contexts';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
 import { useRootNavigation } from '../../../shared/routes';
 
@@ -36,7 +36,6 @@ export function useLibraryActions(
   moveCard: (position: ProcedurePosition) => Promise<boolean>,
 ): LibraryActions {
   const { t } = useTranslation();
-  const { device } = useServices();
   const store = useShopStore();
   const navigation = useRootNavigation();
   const reportSave = useSaveReporter();
@@ -47,7 +46,7 @@ export function useLibraryActions(
       createProcedure: (categoryId) => {
         // A second tap would give the open editor another id.
         if (navigation.isFocused()) {
-          navigation.navigate('ProcedureEditor', { procedureId: device.createId(), categoryId });
+          navigation.navigate('ProcedureEditor', { procedureId: store.createId(), categoryId });
         }
       },
       openProcedure: (procedureId) => navigation.navigate('Viewer', { procedureId }),
@@ -86,6 +85,6 @@ export function useLibraryActions(
       deleteCategory: (categoryId) =>
         reportSave(store.commit((state) => deleteCategory(state, categoryId))),
     }),
-    [device, moveCard, navigation, reportSave, showToast, store, t],
+    [moveCard, navigation, reportSave, showToast, store, t],
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProcedureContent } from '../../../domain/procedureContent';
 import { findShopType } from '../../../domain/shopTypes';
 import { copyTemplate } from '../../../domain/templates';
-import { useServices, useShopStore } from '../../../shared/contexts';
+import { useShopStore } from '../../../shared/contexts';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
 import { useRootNavigation, useRouteParams } from '../../../shared/routes';
 import { createPreviewContent } from './createPreviewContent';
@@ -19,7 +19,6 @@ export function useTemplatePreviewViewModel(): TemplatePreviewViewModel {
   const { t } = useTranslation();
   const { templateKey } = useRouteParams<'TemplatePreview'>();
   const navigation = useRootNavigation();
-  const { device } = useServices();
   const store = useShopStore();
   const reportSave = useSaveReporter();
   const catalog = useTemplateCatalog();
@@ -46,7 +45,7 @@ export function useTemplatePreviewViewModel(): TemplatePreviewViewModel {
         return;
       }
       isCopyingRef.current = true;
-      const copy = { template, categoryName, procedureId: device.createId() };
+      const copy = { template, categoryName, procedureId: store.createId() };
       if (await reportSave(store.commit((state, context) => copyTemplate(state, copy, context)))) {
         openEditor(copy.procedureId);
       } else {

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Pill } from '../../../shared/components/Pill';
 import { Touchable } from '../../../shared/components/Touchable';
 import { Typography } from '../../../shared/components/Typography';
-import {
-  createStyleHook,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-  usePalette,
-} from '../../../shared/theme';
+import { MIN_TOUCH_SIZE, SPACING, usePalette } from '../../../shared/theme';
 import { getCategoryId, type SectionRow } from '../viewmodels/libraryRows';
 import type { ShowSheet } from '../viewmodels/useLibraryViewModel';
 
@@ -25,7 +19,6 @@ interface CategoryHeaderProps {
 
 export function CategoryHeader({ row, onToggle, showSheet }: CategoryHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const palette = usePalette();
   const { category, procedureCount, isCollapsed } = row;
   const name = category?.name ?? t('common.uncategorized');
@@ -73,27 +66,7 @@ export function CategoryHeader({ row, onToggle, showSheet }: CategoryHeaderProps
   );
 }
 
-interface CategoryPlaceholderProps {
-  row: SectionRow;
-  onCreateProcedure: (categoryId?: string) => void;
-}
-
-/** The drop target of an empty category. */
-export function CategoryPlaceholder({
-  row: { category },
-  onCreateProcedure,
-}: CategoryPlaceholderProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Touchable style={useStyles().placeholder} onPress={() => onCreateProcedure(category?.id)}>
-      <Typography variant="caption" isSecondary isCentered>
-        {t(category ? 'library.category.placeholder' : 'library.category.dropHere')}
-      </Typography>
-    </Touchable>
-  );
-}
-
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: SPACING.lg },
   title: {
     flex: 1,
@@ -104,15 +77,4 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: SPACING.xs,
   },
   name: { flexShrink: 1 },
-  placeholder: {
-    justifyContent: 'center',
-    minHeight: 56,
-    marginHorizontal: SPACING.lg,
-    marginVertical: 5,
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: palette.controlBorder,
-  },
-}));
+});
