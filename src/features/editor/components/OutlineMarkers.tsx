@@ -15,7 +15,10 @@ const MEDIA_MARKERS = [
 /** The pills of a row: its note, its media by kind, or that its question is incomplete. */
 export function OutlineMarkers({ entry }: { entry: OutlineEntry }): ReactElement | null {
   const { t } = useTranslation();
-  const mediaMarkers = MEDIA_MARKERS.filter(({ countField }) => entry[countField]);
+  const mediaMarkers = MEDIA_MARKERS.map((marker) => ({
+    ...marker,
+    count: entry[marker.countField] ?? 0,
+  })).filter(({ count }) => count > 0);
   if (!entry.isHighlighted && !entry.isIncomplete && mediaMarkers.length === 0) {
     return null;
   }
@@ -24,12 +27,12 @@ export function OutlineMarkers({ entry }: { entry: OutlineEntry }): ReactElement
     <CappedTextView style={styles.markers}>
       <PillRow>
         {entry.isHighlighted && <NoteMarkerPill />}
-        {mediaMarkers.map(({ countField, icon }) => (
+        {mediaMarkers.map(({ countField, icon, count }) => (
           <Pill
             key={countField}
             icon={icon}
-            label={String(entry[countField])}
-            accessibleName={t(`editor.outline.${countField}`, { count: entry[countField] ?? 0 })}
+            label={count > 1 ? String(count) : undefined}
+            accessibleName={t(`editor.outline.${countField}`, { count })}
           />
         ))}
         {entry.isIncomplete && (

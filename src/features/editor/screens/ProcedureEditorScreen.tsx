@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getDraftReason } from '../../../domain/procedureContent';
 import { IconButton } from '../../../shared/components/IconButton';
 import { MenuSheet } from '../../../shared/components/sheets/MenuSheet';
+import { getProcedureTitle } from '../../../shared/i18n/displayText';
 import { DeleteProcedureSheet } from '../../../shared/procedures/DeleteProcedureSheet';
 import { EditorFrame } from '../components/EditorFrame';
 import { OutlineList } from '../components/OutlineList';
@@ -39,7 +40,7 @@ export function ProcedureEditorScreen(): ReactElement {
       />
       {openSheet === 'menu' && (
         <MenuSheet
-          title={t('common.more')}
+          title={getProcedureTitle(t, autosave.getFields())}
           onClose={closeSheet}
           items={[
             {
