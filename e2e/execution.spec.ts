@@ -1,6 +1,6 @@
 import { getCard } from './support/library';
 import { expect, getButton, getHeading, getVisibleText, openApp, test } from './support/test';
-import { startRun } from './support/training';
+import { clickRepeatedly, startRun } from './support/training';
 
 const THREE_STEP_TITLE = 'Greet and take an order';
 
@@ -27,6 +27,15 @@ test('the viewer lists a run that was left as abandoned', async ({ page }) => {
   await getButton(page, 'Leave').click();
 
   await expect(getVisibleText(page, /^Abandoned$/)).toBeVisible();
+});
+
+test('another run can be started after Done', async ({ page }) => {
+  await clickRepeatedly(page, 'Confirm', 3);
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Execute').click();
+
+  await expect(getVisibleText(page, 'Step 1 of 3')).toBeVisible();
 });
 
 test('a double tap on Confirm ticks one step', async ({ page }) => {

@@ -13,6 +13,9 @@ import {
 } from '../../fixtures/builders';
 import { BlankScreen, renderScreens } from '../../support/renderScreens';
 
+// ReturnTapGuard updates on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const SCREENS = {
   Tabs: BlankScreen,
   Viewer: ViewerScreen,
@@ -193,6 +196,16 @@ describe('actions', () => {
     await user.press(getButton(label));
 
     expect(getCurrentRoute()).toMatchObject({ name, params: { procedureId } });
+  });
+
+  test('the second tap of a double tap on a run’s Done starts no other run', async () => {
+    const { user, goBack, getCurrentRoute } = await renderViewer(buildContent());
+    await user.press(getButton('Execute'));
+    await goBack();
+
+    await user.press(getButton('Execute'));
+
+    expect(getCurrentRoute().name).toBe('Viewer');
   });
 
   test.each(['Train', 'Execute', 'Share'])('%s is disabled for a draft', async (label) => {

@@ -4,6 +4,7 @@ import type { DraftReason } from '../../../domain/procedureContent';
 import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Typography } from '../../../shared/components/Typography';
+import { ReturnTapGuard } from './ReturnTapGuard';
 
 interface ViewerActionsProps {
   draftReason: DraftReason | null;
@@ -20,7 +21,7 @@ export function ViewerActions({
   const disabledReason = draftReason ? t(`common.draft.${draftReason}`) : undefined;
   const saveRuleProps = { disabled: draftReason !== null, accessibilityHint: disabledReason };
   return (
-    <>
+    <ReturnTapGuard>
       {disabledReason && (
         <Typography variant="caption" isSecondary isCentered>
           {disabledReason}
@@ -36,6 +37,6 @@ export function ViewerActions({
         />
         <Button icon="play" label={t('viewer.execute')} onPress={onExecute} {...saveRuleProps} />
       </ButtonRow>
-    </>
+    </ReturnTapGuard>
   );
 }
