@@ -3,7 +3,9 @@ import { waitForStableLayout } from './support/scene';
 import { expect, getButton, getHeading, getVisibleText, openApp, test } from './support/test';
 import {
   clickRepeatedly,
+  finishTraining,
   LONG_TITLE,
+  REGISTER_STEP_COUNT,
   REGISTER_TITLE,
   startRun,
   startTraining,
@@ -96,6 +98,18 @@ test.describe('a short note', () => {
     await expect(block).toHaveCSS('border-left-width', '2px');
     await expect(block.getByText('Lock the front door')).toHaveCSS('font-family', /SemiBold/);
   });
+});
+
+test('on a small phone the quiz offer comes after the last note to remember', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, 'sample');
+  await startTraining(page, REGISTER_TITLE);
+
+  await finishTraining(page, REGISTER_STEP_COUNT);
+
+  const lastNote = await getBox(page.getByRole('note').last());
+  const quizOffer = await getBox(getButton(page, /^Take the quiz/));
+  expect(quizOffer.y).toBeGreaterThanOrEqual(lastNote.y + lastNote.height);
 });
 
 test.describe('paging', () => {

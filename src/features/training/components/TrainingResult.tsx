@@ -31,6 +31,7 @@ export function TrainingResult({
 }: TrainingResultProps): ReactElement {
   const { t } = useTranslation();
   const highlightedSteps = listHighlightedSteps(content.steps);
+  const hasNotes = highlightedSteps.length > 0;
   const title = t('common.status.learned');
   const message = t('training.result.message', {
     name: learner.displayName,
@@ -57,9 +58,10 @@ export function TrainingResult({
       summary={<StatusMessage variant="result" icon="check" title={title} message={message} />}
       commitFailure={commitFailure}
       buttons={buttons}
+      areButtonsInline={hasNotes}
     >
       <DeletedLearnerNotice learner={learner} />
-      {highlightedSteps.length > 0 && <SectionHeading title={t('training.result.remember')} />}
+      {hasNotes && <SectionHeading title={t('training.result.remember')} />}
       {highlightedSteps.map((step) => (
         <WarningBlock
           key={step.id}
