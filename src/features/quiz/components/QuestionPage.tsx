@@ -72,7 +72,7 @@ const useStyles = createStyleHook((palette) => ({
   options: { gap: SPACING.md, marginTop: SPACING.md },
   option: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     padding: 14,
     borderRadius: RADIUS.card,
@@ -85,5 +85,5 @@ const useStyles = createStyleHook((palette) => ({
     boxShadow: `0 0 0 1px ${palette.primary}`,
     backgroundColor: palette.tones.accent.background,
   },
-  optionText: { flex: 1 },
+  optionText: { flex: 1, alignSelf: 'center' },
 }));

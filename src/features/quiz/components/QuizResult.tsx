@@ -60,7 +60,7 @@ export function QuizResult({
       <Button
         variant="secondary"
         icon="rotate-ccw"
-        label={t('common.tryAgain')}
+        label={t('quiz.result.tryAgain')}
         onPress={onTryAgain}
       />
       <Button label={t('common.done')} onPress={onClose} />

@@ -18,4 +18,4 @@ export function SettingsGroup({ title, children }: SettingsGroupProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: SPACING.md, marginBottom: SPACING.xs } });
+const styles = StyleSheet.create({ group: { gap: SPACING.sm } });
