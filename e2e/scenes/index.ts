@@ -1,9 +1,11 @@
 import { backupScenes } from './backup';
 import { editorScenes } from './editor';
+import { executionScenes } from './execution';
 import { labelsScenes } from './labels';
 import { learnersScenes } from './learners';
 import { libraryScenes } from './library';
 import { mediaScenes } from './media';
+import { quizScenes } from './quiz';
 import { settingsScenes } from './settings';
 import { startupScenes } from './startup';
 import { templatesScenes } from './templates';
@@ -18,6 +20,8 @@ export const SCENES = [
   ...editorScenes,
   ...viewerScenes,
   ...trainingScenes,
+  ...quizScenes,
+  ...executionScenes,
   ...learnersScenes,
   ...settingsScenes,
   ...mediaScenes,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Scene } from '../support/scene';
-import { getButton, getField, openTab } from '../support/test';
+import { getButton, getField, getHeading, openTab } from '../support/test';
 
 export async function openLearners(page: Page, t: TFunction) {
   await openTab(page, t('common.tabs.settings'));
@@ -27,6 +27,19 @@ async function addLearner(page: Page, t: TFunction, name: string) {
   await getButton(page, t('common.add')).click();
 }
 
+/** Opens Sam a second time by way of a procedure, deletes Sam there, and returns to the first. */
+async function openDeletedLearner(page: Page, t: TFunction) {
+  await openLearner(page, t, 'Sam');
+  await getButton(page, /^Close the register/).click();
+  await getButton(page, /^Sam/).click();
+  await getButton(page, t('common.more')).click();
+  await getButton(page, t('learners.delete.action')).click();
+  await getButton(page, t('common.delete')).click();
+  await getButton(page, t('viewer.execute')).waitFor();
+  await getButton(page, t('common.back')).click();
+  await getHeading(page, t('learners.missing.title')).waitFor();
+}
+
 export const learnersScenes: Scene[] = [
   { name: 'learners-empty', open: openLearners },
   { name: 'learners', query: 'sample', open: openLearners },
@@ -45,6 +58,7 @@ export const learnersScenes: Scene[] = [
       await getButton(page, /^Sam/).click();
     },
   },
+  { name: 'learners-missing', query: 'sample', open: openDeletedLearner },
   { name: 'learners-menu', query: 'sample', open: openMenu },
   {
     name: 'learners-rename',

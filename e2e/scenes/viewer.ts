@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { getCard } from '../support/library';
-import { getDeletedStepQuery, getStepQuery } from '../support/longShopLinks';
+import { getDeletedStepQuery, getDraftLink, getStepQuery } from '../support/longShopLinks';
 import type { Scene } from '../support/scene';
-import { getButton } from '../support/test';
-
-const SAMPLE_TITLE = 'Close the register';
-const LONG_TITLE = 'Deep clean the refrigerated display counter and record';
+import { getButton, getHeading } from '../support/test';
+import { LONG_TITLE, REGISTER_TITLE, startRun } from '../support/training';
 
 function openViewer(page: Page, title: string) {
   return getCard(page, title).first().click();
@@ -23,20 +21,33 @@ async function openHistory(page: Page, t: TFunction, title: string) {
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
 }
 
+/** A run lower in the stack keeps the viewer mounted when its procedure is deleted. */
+async function openDeletedProcedure(page: Page, t: TFunction) {
+  await startRun(page, LONG_TITLE, t);
+  await page.evaluate((link) => location.replace(`#${link}`), getDraftLink());
+  await getButton(page, t('common.edit')).click();
+  await getButton(page, t('common.more')).click();
+  await getButton(page, t('common.deleteProcedure.action')).click();
+  await getButton(page, t('common.delete')).click();
+  await getButton(page, t('training.session.keepGoing')).click();
+  await getButton(page, t('common.back')).click();
+  await getHeading(page, t('common.missingProcedure.title')).waitFor();
+}
+
 export const viewerScenes: Scene[] = [
-  { name: 'viewer', query: 'sample', open: (page) => openViewer(page, SAMPLE_TITLE) },
+  { name: 'viewer', query: 'sample', open: (page) => openViewer(page, REGISTER_TITLE) },
   {
     name: 'viewer-notes',
     query: 'sample',
     open: async (page, t) => {
-      await openViewer(page, SAMPLE_TITLE);
+      await openViewer(page, REGISTER_TITLE);
       await page.getByRole('button', { name: t('viewer.notes.count', { count: 2 }) }).click();
     },
   },
   {
     name: 'viewer-history',
     query: 'sample',
-    open: (page, t) => openHistory(page, t, SAMPLE_TITLE),
+    open: (page, t) => openHistory(page, t, REGISTER_TITLE),
   },
   {
     name: 'viewer-history-empty',
@@ -59,6 +70,7 @@ export const viewerScenes: Scene[] = [
   { name: 'viewer-long', query: 'sample=long', open: (page) => openViewer(page, LONG_TITLE) },
   { name: 'viewer-linked-step', query: getStepQuery(2), open: waitForViewer },
   { name: 'viewer-deleted-step', query: getDeletedStepQuery(), open: waitForViewer },
+  { name: 'viewer-deleted-procedure', query: 'sample=long', open: openDeletedProcedure },
   {
     name: 'viewer-long-history',
     query: 'sample=long',

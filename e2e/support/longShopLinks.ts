@@ -5,7 +5,7 @@ const SEQUENCE_DIGIT_COUNT = 12;
 const UNKNOWN_STEP_ID = 'ffffffff-ffff-4fff-8fff-ffffffffffff';
 
 const { categories, contents } = buildLongShop();
-const [{ procedure, steps }] = contents;
+const [{ procedure, steps }, draft] = contents;
 
 function getSequenceNumber(id: string) {
   return parseInt(id.slice(-SEQUENCE_DIGIT_COUNT), 16);
@@ -26,6 +26,10 @@ function formatQuery(stepId: string) {
 /** The preview options that launch the long sample from a link to one of its steps. */
 export function getStepQuery(stepNumber: number) {
   return formatQuery(getPreviewId(steps[stepNumber - 1].id));
+}
+
+export function getDraftLink() {
+  return formatProcedureLink({ procedureId: getPreviewId(draft.procedure.id) });
 }
 
 export function getDeletedStepQuery() {

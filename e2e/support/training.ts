@@ -7,6 +7,7 @@ import { getButton, openTab } from './test';
 export const REGISTER_TITLE = 'Close the register';
 export const REGISTER_STEP_COUNT = 5;
 export const LONG_TITLE = 'Deep clean the refrigerated display counter and record';
+export const LONG_STEP_COUNT = 30;
 
 const english = createI18n('en').t;
 
