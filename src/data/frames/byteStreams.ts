@@ -4,13 +4,13 @@ import { concatenateBytes } from '../bytes';
 /** The size in which payloads are read and written. */
 export const CHUNK_BYTES = 1024 ** 2;
 
-/** A FileReader is one. */
+/** FileReader implements it. */
 export interface ByteSource {
   /** Returns between 1 and `maxByteCount` bytes, or none at the end of the stream. */
   read(maxByteCount: number): Promise<Uint8Array>;
 }
 
-/** A FileWriter is one. */
+/** FileWriter implements it. */
 export interface ByteSink {
   write(bytes: Uint8Array): Promise<void>;
 }

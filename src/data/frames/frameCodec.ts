@@ -3,7 +3,7 @@ import { ImportError } from '../../domain/import/ImportError';
 import { concatenateBytes } from '../bytes';
 import { type ByteSource, readBytes } from './byteStreams';
 
-export const LENGTH_PREFIX_BYTES = 4;
+const LENGTH_PREFIX_BYTES = 4;
 export const MAX_FRAME_BYTES = 32 * 1024 ** 2;
 
 export function encodeJson(value: unknown): Uint8Array {

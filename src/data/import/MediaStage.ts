@@ -1,8 +1,8 @@
 import type { FileStore } from '../../platform/FileStore';
 import { withFileWriter } from '../fileStreams';
 import type { ByteSink } from '../frames/byteStreams';
-import { getTemporaryDirectory } from '../mediaFiles';
 import type { ShopStore } from '../ShopStore';
+import { createWorkDirectory } from '../workDirectory';
 
 /** Holds incoming media files in a temporary directory until their records commit. */
 export class MediaStage {
@@ -29,12 +29,10 @@ export async function withMediaStage<Result>(
   { fileStore, createId }: ShopStore,
   task: (stage: MediaStage) => Promise<Result>,
 ): Promise<Result> {
-  const directory = `${getTemporaryDirectory(fileStore)}/import-${createId()}`;
-  await fileStore.createDirectory(directory);
+  const directory = await createWorkDirectory(fileStore, createId());
   try {
-    return await task(new MediaStage(fileStore, directory));
+    return await task(new MediaStage(fileStore, directory.path));
   } finally {
-    // The next launch removes the directory if this fails, which must not hide the task's outcome.
-    await fileStore.remove(directory).catch(() => undefined);
+    await directory.remove();
   }
 }

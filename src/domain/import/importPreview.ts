@@ -9,7 +9,7 @@ export type IncomingProcedure =
   | { status: 'unchanged' | 'conflict'; incoming: ProcedureContent; local: ProcedureContent };
 
 /** An unknown incoming learner, and the local learner who has the same name. */
-export interface LearnerMatch {
+interface LearnerMatch {
   incoming: Learner;
   local: Learner;
 }

@@ -65,7 +65,7 @@ function listNeededCategories(
   return records.categories.filter(({ id }) => neededIds.has(id) || !usedIds.has(id));
 }
 
-export interface MergeInput {
+interface MergeInput {
   records: RecordSet;
   choices: ImportChoices;
   files: AvailableFiles;
@@ -105,7 +105,7 @@ export function planMerge(
   };
 }
 
-export interface ReplaceAllInput {
+interface ReplaceAllInput {
   records: RecordSet;
   files: AvailableFiles;
   /** When the backup was made. It is the last backup of the data that the phone then holds. */

@@ -17,7 +17,7 @@ import type { ImportPreview } from './importPreview';
 import { hasSameContent } from './incomingContents';
 import { mergeProgress, rebaseProgress, type RevisionMapping } from './mergeProgress';
 
-export interface LearningInput {
+interface LearningInput {
   state: ShopState;
   records: RecordSet;
   preview: ImportPreview;

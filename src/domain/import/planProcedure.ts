@@ -9,7 +9,7 @@ import type { IncomingProcedure } from './importPreview';
 import type { LibraryPlacement } from './LibraryPlacement';
 import type { MediaPlan } from './MediaPlan';
 
-export interface ProcedurePlanContext {
+interface ProcedurePlanContext {
   choices: ImportChoices;
   placement: LibraryPlacement;
   mediaPlan: MediaPlan;

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { ImportChoices } from '../../domain/import/importChoices';
 import type { ImportPreview } from '../../domain/import/importPreview';
-import { Button } from '../components/Button';
 import { SectionHeading } from '../components/SectionHeading';
-import { Typography } from '../components/Typography';
 import { PhaseFrame } from '../tasks/PhaseFrame';
+import { SubmitButton } from '../tasks/SubmitButton';
 import { SPACING } from '../theme';
 import { ImportQuestions } from './ImportQuestions';
 import { IncomingProcedureCard } from './IncomingProcedureCard';
@@ -45,19 +44,12 @@ export function ImportReviewView({
     [preview],
   );
   const footer = (
-    <>
-      {blockedReason && (
-        <Typography variant="caption" isSecondary isCentered>
-          {blockedReason}
-        </Typography>
-      )}
-      <Button
-        icon="download"
-        label={submitLabel}
-        disabled={blockedReason !== undefined}
-        onPress={() => onSubmit(choices)}
-      />
-    </>
+    <SubmitButton
+      icon="download"
+      label={submitLabel}
+      blockedReason={blockedReason}
+      onPress={() => onSubmit(choices)}
+    />
   );
 
   return (

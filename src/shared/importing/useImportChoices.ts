@@ -14,7 +14,7 @@ export interface ImportChoiceActions {
   answerSamePerson: (learnerId: string, isSamePerson: boolean) => void;
 }
 
-export interface ImportChoicesState {
+interface ImportChoicesState {
   choices: ImportChoices;
   actions: ImportChoiceActions;
   /** Why the import cannot start yet; undefined once it can. */

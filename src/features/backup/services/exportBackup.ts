@@ -1,9 +1,9 @@
 import type { ShopStore } from '../../../data/ShopStore';
+import { createWorkDirectory } from '../../../data/workDirectory';
 import type { Services } from '../../../platform/Services';
 import { BACKUP_FORMAT } from './backupFormat';
 import { takeBackupSnapshot } from './backupSnapshot';
 import { type TaskMonitor, throwIfAborted } from './ProgressTracker';
-import { createWorkDirectory } from './workDirectory';
 import { writeBackupFile } from './writeBackupFile';
 
 export type BackupDestination = 'directory' | 'shareSheet';
@@ -44,7 +44,7 @@ export async function exportBackup(
   const { createdAt, records, mediaItemsWithFile } = snapshot;
   const missingFileCount = records.mediaItems.length - mediaItemsWithFile.length;
   const fileName = createBackupFileName(createdAt);
-  const directory = await createWorkDirectory(services);
+  const directory = await createWorkDirectory(services.fileStore, store.createId());
   const path = `${directory.path}/${fileName}`;
   let isHandedOver = false;
   try {

@@ -20,7 +20,7 @@ function validateCounts(records: RecordSet, counts: HeaderFrame['counts']): void
   if (collection) {
     throw new ImportError(
       'damaged',
-      `${collection} has ${records[collection].length} records, the header says ${counts[collection]}`,
+      `${collection} has ${records[collection].length} records, header.counts has ${counts[collection]}`,
     );
   }
 }

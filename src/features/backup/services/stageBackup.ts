@@ -1,13 +1,13 @@
 import { replaceAllRecords, validateFreeSpace } from '../../../data/import/importRecords';
 import { MediaStage } from '../../../data/import/MediaStage';
 import type { ShopStore } from '../../../data/ShopStore';
+import { createWorkDirectory } from '../../../data/workDirectory';
 import { ImportError } from '../../../domain/import/ImportError';
 import type { ImportSummary } from '../../../domain/import/planImport';
 import type { PickedDocument } from '../../../platform/DocumentPicker';
 import type { Services } from '../../../platform/Services';
 import { type TaskMonitor, throwIfAborted } from './ProgressTracker';
 import { type BackupContents, readBackupFile } from './readBackupFile';
-import { createWorkDirectory } from './workDirectory';
 
 /** A backup that is valid to its last byte, with its media files ready to be moved in. */
 export interface StagedBackup extends BackupContents {
@@ -29,7 +29,7 @@ export async function stageBackup(
   }
   await validateFreeSpace(fileStore, document.byteCount ?? 0);
 
-  const directory = await createWorkDirectory(services);
+  const directory = await createWorkDirectory(fileStore, services.device.createId());
   try {
     const path = `${directory.path}/document`;
     const stage = new MediaStage(fileStore, directory.path);

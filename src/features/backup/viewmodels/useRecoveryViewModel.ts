@@ -4,7 +4,7 @@ import { useServices } from '../../../shared/contexts';
 import { recoverFromBackup } from '../services/recoverFromBackup';
 import { type RestoreFlow, useRestoreFlow } from './useRestoreFlow';
 
-export interface RecoveryViewModel {
+interface RecoveryViewModel {
   flow: RestoreFlow;
   recover: () => void;
   /** Does nothing while the database is being replaced. */

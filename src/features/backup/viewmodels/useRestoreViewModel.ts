@@ -18,7 +18,7 @@ import {
 import { replaceAllWithBackup, type StagedBackup } from '../services/stageBackup';
 import { type RestoreFlow, useRestoreFlow } from './useRestoreFlow';
 
-export interface RestoreViewModel {
+interface RestoreViewModel {
   flow: RestoreFlow;
   phoneTotals: ShopTotals;
   /** Set while the user answers a merge's questions. */

@@ -8,8 +8,8 @@ import { Notice } from '../../../shared/components/Notice';
 import { ScreenFrame } from '../../../shared/components/ScreenFrame';
 import { SectionHeading } from '../../../shared/components/SectionHeading';
 import { SelectionRow } from '../../../shared/components/SelectionRow';
-import { Typography } from '../../../shared/components/Typography';
 import { PhaseFrame } from '../../../shared/tasks/PhaseFrame';
+import { SubmitButton } from '../../../shared/tasks/SubmitButton';
 import { SPACING } from '../../../shared/theme';
 import type { ShareForm } from '../viewmodels/useShareForm';
 import { ProcedureChoice } from './ProcedureChoice';
@@ -47,19 +47,12 @@ export function ShareFormView({
   }
 
   const footer = (
-    <>
-      {blockedReason && (
-        <Typography variant="caption" isSecondary isCentered>
-          {blockedReason}
-        </Typography>
-      )}
-      <Button
-        icon="maximize"
-        label={t('transfer.form.submit')}
-        disabled={blockedReason !== undefined}
-        onPress={onSubmit}
-      />
-    </>
+    <SubmitButton
+      icon="maximize"
+      label={t('transfer.form.submit')}
+      blockedReason={blockedReason}
+      onPress={onSubmit}
+    />
   );
 
   return (

@@ -40,7 +40,10 @@ export class MediaReceiver {
       frame = await readFrame(this.stream, senderFrameSchema);
     }
     if (pendingFileById.size > 0) {
-      throw new TransferError('invalidData', `done came ${pendingFileById.size} files early`);
+      throw new TransferError(
+        'invalidData',
+        `frame done precedes ${pendingFileById.size} accepted files`,
+      );
     }
   }
 

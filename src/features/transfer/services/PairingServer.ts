@@ -75,7 +75,7 @@ export class PairingServer {
 
     const stream = new EncryptedStream(connection, this.key, 'sender');
     const hello = await readFrame(stream, helloSchema, MAX_HELLO_BYTES).catch(() => null);
-    // Timers stand still while the app is suspended.
+    // Timers do not run while the app is suspended.
     if (Date.now() >= this.expiresAtMs) {
       this.expire();
     }
