@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportSummary } from '../../domain/import/planImport';
 import { Button } from '../components/Button';
+import { CappedTextView } from '../components/CappedTextView';
 import { ListGroup, ListRow } from '../components/ListRow';
 import { Typography } from '../components/Typography';
 import { SuccessView } from '../tasks/StatusView';
@@ -50,7 +51,11 @@ export function ImportResultView({
 
   return (
     <SuccessView header={header} title={title} footer={footer}>
-      {rows.length > 0 && <ListGroup>{rows}</ListGroup>}
+      {rows.length > 0 && (
+        <CappedTextView>
+          <ListGroup>{rows}</ListGroup>
+        </CappedTextView>
+      )}
     </SuccessView>
   );
 }

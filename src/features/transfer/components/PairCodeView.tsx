@@ -15,7 +15,7 @@ import { createStyleHook, RADIUS, SPACING, usePalette } from '../../../shared/th
 import type { ShareState } from '../services/runShare';
 
 const MAX_CODE_SIZE = 264;
-const MIN_CODE_SIZE = 200;
+const MIN_CODE_SIZE = 176;
 /** On a short screen the code shrinks, so that all of it is in view under the heading. */
 const CODE_SHARE_OF_HEIGHT = 0.5;
 
