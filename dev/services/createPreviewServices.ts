@@ -42,7 +42,7 @@ export function createPreviewServices(
     database: new SqlJsDatabase(loadSqlJs, fileStore),
     device: browserDevice,
     ...createPreviewMediaServices(fileStore, options),
-    ...createPreviewLabelServices(fileStore, options),
+    ...createPreviewLabelServices(options),
     ...createPreviewBackupServices(fileStore, options),
     ...createPreviewTransferServices(fileStore, options),
   };

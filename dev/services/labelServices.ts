@@ -2,7 +2,6 @@ import type { LabelServices } from '../../src/platform/LabelServices';
 import type { Printer } from '../../src/platform/Printer';
 import { FakeIncomingLinks } from '../../test/fakes/FakeIncomingLinks';
 import type { PreviewOptions } from '../previewOptions';
-import type { BrowserFileStore } from './BrowserFileStore';
 import { createPreviewScannerView } from './PreviewScannerView';
 
 const browserPrinter: Printer = {
@@ -21,10 +20,7 @@ function createBrowserLinks(parameters: URLSearchParams): FakeIncomingLinks {
   return incomingLinks;
 }
 
-export function createPreviewLabelServices(
-  _fileStore: BrowserFileStore,
-  { parameters }: PreviewOptions,
-): LabelServices {
+export function createPreviewLabelServices({ parameters }: PreviewOptions): LabelServices {
   return {
     printer: browserPrinter,
     ScannerView: createPreviewScannerView(parameters.get('camera')),

@@ -1,5 +1,4 @@
 import type { LabelServices } from '../../src/platform/LabelServices';
-import type { FakeFileStore } from './FakeFileStore';
 import { FakeIncomingLinks } from './FakeIncomingLinks';
 import { FakePrinter } from './FakePrinter';
 import { createFakeScannerView, FakeScanner } from './FakeScanner';
@@ -11,7 +10,7 @@ interface FakeLabelServices extends LabelServices {
   scanner: FakeScanner;
 }
 
-export function createFakeLabelServices(_fileStore: FakeFileStore): FakeLabelServices {
+export function createFakeLabelServices(): FakeLabelServices {
   const scanner = new FakeScanner();
   return {
     printer: new FakePrinter(),

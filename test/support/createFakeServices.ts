@@ -16,7 +16,7 @@ export function createFakeServices(fileStore = new FakeFileStore()) {
     device: new FakeDevice(),
     permissions: new FakePermissions(),
     ...createFakeMediaServices(fileStore),
-    ...createFakeLabelServices(fileStore),
+    ...createFakeLabelServices(),
     ...createFakeBackupServices(fileStore),
     ...createFakeTransferServices(fileStore),
   };
