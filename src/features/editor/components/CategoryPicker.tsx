@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { createCategory } from '../../../domain/categories';
 import { findCategory } from '../../../domain/shopState';
 import { Chip } from '../../../shared/components/Chip';
@@ -37,10 +36,7 @@ export function CategoryPicker({ categoryId, onChange }: CategoryPickerProps): R
         trailingIcon="chevron-down"
         label={label}
         aria-label={t('editor.category.current', { name: label })}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpenSheet('choice');
-        }}
+        onPress={() => setOpenSheet('choice')}
       />
       {openSheet === 'choice' && (
         <CategoryChoiceSheet

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { MAX_LABEL_COUNT } from '../../../domain/limits';
 import { Chip } from '../../../shared/components/Chip';
 import { Typography } from '../../../shared/components/Typography';
@@ -38,10 +37,7 @@ export function LabelChips({ labels, onChange }: LabelChipsProps): ReactElement 
           icon="plus"
           label={t('editor.label.name')}
           aria-label={t('editor.label.add')}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsSheetOpen(true);
-          }}
+          onPress={() => setIsSheetOpen(true)}
         />
       ) : (
         <Typography variant="caption" isSecondary>

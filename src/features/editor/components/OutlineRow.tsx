@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { NumberTile } from '../../../shared/components/NumberTile';
@@ -58,10 +58,7 @@ function OutlineRowContent({
           variant="plain"
           icon="more-vertical"
           label={t(`editor.outline.menu.${kind}`, { number: index + 1 })}
-          onPress={() => {
-            Keyboard.dismiss();
-            onOpenMenu(entry);
-          }}
+          onPress={() => onOpenMenu(entry)}
         />
         {/* A screen reader reorders with the row's actions instead. */}
         <Touchable

@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { CappedTextView } from '../../../shared/components/CappedTextView';
 import { Notice } from '../../../shared/components/Notice';
+import { useAnnouncement } from '../../../shared/session/useAnnouncement';
 import { SPACING } from '../../../shared/theme';
 
 interface SaveFailureNoticeProps {
@@ -13,10 +14,7 @@ interface SaveFailureNoticeProps {
 
 export function SaveFailureNotice({ message, onRetry }: SaveFailureNoticeProps): ReactElement {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement([message]);
 
   return (
     <CappedTextView style={styles.container}>

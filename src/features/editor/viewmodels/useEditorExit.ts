@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useSaveReporter } from '../../../shared/hooks/useSaveReporter';
 import { useRootNavigation } from '../../../shared/routes';
 import type { Autosave } from '../services/Autosave';
@@ -32,7 +31,6 @@ export function useEditorExit<Fields>(autosave: Autosave<Fields>): EditorExit {
     if (isSaved) {
       leave();
     } else {
-      Keyboard.dismiss();
       setBlockedExit({ leave });
     }
   }

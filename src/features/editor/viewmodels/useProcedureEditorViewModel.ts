@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { ProcedureContent } from '../../../domain/procedureContent';
 import {
   applyProcedureFields,
@@ -58,7 +57,6 @@ export function useProcedureEditorViewModel(): ProcedureEditorViewModel {
     exit,
     openSheet,
     openMenu: () => {
-      Keyboard.dismiss();
       void autosave.flush();
       setOpenSheet('menu');
     },
