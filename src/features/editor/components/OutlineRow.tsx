@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { NumberTile } from '../../../shared/components/NumberTile';
 import { Panel } from '../../../shared/components/Panel';
 import { Touchable } from '../../../shared/components/Touchable';
 import { Typography } from '../../../shared/components/Typography';
-import { createStyleHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../shared/theme';
+import { createStyleHook, RADIUS, SPACING } from '../../../shared/theme';
 import type { OutlineEntry } from '../services/listOutlineItems';
 import type { OutlineActions } from '../viewmodels/useOutlineActions';
+import { DragHandle } from './DragHandle';
 import { OutlineMarkers } from './OutlineMarkers';
 
 interface OutlineRowProps extends OutlineEntry {
@@ -60,17 +60,7 @@ function OutlineRowContent({
           label={t(`editor.outline.menu.${kind}`, { number: index + 1 })}
           onPress={() => onOpenMenu(entry)}
         />
-        {/* A screen reader reorders with the row's actions instead. */}
-        <Touchable
-          aria-hidden
-          role="none"
-          tabIndex={-1}
-          testID="drag-handle"
-          style={styles.handle}
-          onPressIn={onDrag}
-        >
-          <Icon name="menu" />
-        </Touchable>
+        <DragHandle onDrag={onDrag} />
       </Panel>
     </View>
   );
@@ -99,10 +89,4 @@ const useStyles = createStyleHook((palette) => ({
     gap: 6,
   },
   title: { maxWidth: '100%' },
-  handle: {
-    width: MIN_TOUCH_SIZE,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    paddingLeft: SPACING.sm,
-  },
 }));
