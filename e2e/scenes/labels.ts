@@ -6,6 +6,16 @@ import type { Scene } from '../support/scene';
 import { openTab } from '../support/test';
 
 const MISSING_PROCEDURE_URL = 'procapp://p/ffffffff-ffff-4fff-8fff-ffffffffffff';
+/** The parser rejects this documentation address, so the scene opens no connection. */
+const NON_LOCAL_PAIR_CODE = JSON.stringify({
+  t: 'pair',
+  ip: '203.0.113.7',
+  port: 47800,
+  code: '583921',
+  dev: 'Counter phone',
+  version: 1,
+  encryptionKey: `${'A'.repeat(43)}=`,
+});
 
 function openScanTab(page: Page, t: TFunction) {
   return openTab(page, t('common.tabs.scan'));
@@ -37,6 +47,7 @@ export const labelsScenes: Scene[] = [
   createRejectionScene('scan-foreign-code', 'Table 12'),
   createRejectionScene('scan-missing-procedure', MISSING_PROCEDURE_URL),
   createRejectionScene('scan-newer-version', '{"t":"pair","version":2}'),
+  createRejectionScene('scan-non-local-address', NON_LOCAL_PAIR_CODE),
   { name: 'scan-camera-denied', query: 'camera=denied', open: openScanTab },
   { name: 'scan-no-camera', query: 'camera=none', open: openScanTab },
   { name: 'scan-camera-failed', query: 'camera=failed', open: openScanTab },

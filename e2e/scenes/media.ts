@@ -39,6 +39,7 @@ function showButton(getName: GetName): Action {
 
 const getPhotoName: GetName = (t) => t('media.name.photo', { number: 1 });
 const openPhotoStep: Action = (page, t) => openStepEditor(page, t, /Count the drawer/);
+const openEmptyStep: Action = (page, t) => openStepEditor(page, t, /Print the day/);
 const openFullStep: Action = (page, t) => openStepEditor(page, t, /Task 4/);
 const showThumbnails = showButton(getPhotoName);
 const openMenu = pressButton((t) => t('media.moreFor', { name: getPhotoName(t) }));
@@ -99,6 +100,12 @@ export const mediaScenes: Scene[] = [
     pressButton(getPhotoName),
   ),
 
+  createScene(
+    'editor-empty',
+    'sample',
+    openEmptyStep,
+    showButton((t) => t('media.takePhoto')),
+  ),
   createScene('editor-full', 'sample=long', openFullStep, showThumbnails),
   createScene('editor-menu', 'sample=long', openFullStep, openMenu),
   createScene(

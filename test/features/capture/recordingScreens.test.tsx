@@ -150,7 +150,7 @@ describe('video', () => {
 
     await pressButton('Use video');
 
-    expect(screen.getByRole('progressbar', { name: 'Saving video · 40%' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Saving · 40%' })).toBeOnTheScreen();
   });
 
   test('a save that finishes under the discard prompt returns to the editor', async () => {

@@ -35,6 +35,12 @@ export function RejectionCard({ reason, onClose }: RejectionCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md, paddingRight: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: 0,
+  },
   message: { flex: 1, marginLeft: SPACING.md },
 });

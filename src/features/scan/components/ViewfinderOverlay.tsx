@@ -73,5 +73,5 @@ const useStyles = createStyleHook((palette) => ({
   title: { flex: 1 },
   targetRow: { flexDirection: 'row', pointerEvents: 'none' },
   instruction: { flex: 1, justifyContent: 'center', gap: SPACING.xs, marginHorizontal: SPACING.xl },
-  message: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.lg },
+  message: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: SPACING.md },
 }));
