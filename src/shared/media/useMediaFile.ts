@@ -3,7 +3,7 @@ import { getMediaPath } from '../../data/mediaFiles';
 import type { MediaItem } from '../../domain/records';
 import { useServices } from '../contexts';
 
-interface MediaFile {
+export interface MediaFile {
   path: string;
   uri: string;
   isMissing: boolean;

@@ -60,6 +60,18 @@ test('the full-screen viewer advances to the step’s next item', async () => {
   expect(screen.getByRole('img', { name: 'Photo 2' })).toBeOnTheScreen();
 });
 
+test('the full-screen viewer shows "Media missing" and no zoom hint for a missing photo', async () => {
+  const target = await createStep('photo', 'photo');
+  await target.services.fileStore.remove(getFirstPath(target));
+  await openStep(target);
+  await pressButton('Photo 2');
+
+  await pressButton('Previous');
+
+  expect(screen.getByText('Media missing')).toBeOnTheScreen();
+  expect(screen.queryByText(/to zoom/)).toBeNull();
+});
+
 describe('video', () => {
   test('shows its duration and mounts no player before a tap', async () => {
     await openStep(await createStep('video'));

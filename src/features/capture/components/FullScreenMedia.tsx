@@ -1,28 +1,32 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { MediaItem } from '../../../domain/records';
-import { MissingMedia } from '../../../shared/media/MissingMedia';
+import { MISSING_ICON_BY_KIND } from '../../../shared/media/MissingMedia';
 import { VideoPlayer } from '../../../shared/media/playback/VideoPlayer';
 import { VoicePlayer } from '../../../shared/media/playback/VoicePlayer';
-import { useMediaFile } from '../../../shared/media/useMediaFile';
-import { SPACING } from '../../../shared/theme';
-import { VoicePanel } from './VoicePanel';
+import type { MediaFile } from '../../../shared/media/useMediaFile';
+import { IconPanel } from './IconPanel';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface FullScreenMediaProps {
   mediaItem: MediaItem;
+  file: MediaFile;
   name: string;
 }
 
-export function FullScreenMedia({ mediaItem, name }: FullScreenMediaProps): ReactElement {
-  const { path, uri, isMissing, markMissing } = useMediaFile(mediaItem);
+export function FullScreenMedia({ mediaItem, file, name }: FullScreenMediaProps): ReactElement {
+  const { t } = useTranslation();
+  const { path, uri, isMissing, markMissing } = file;
   const { kind, durationSec } = mediaItem;
 
   if (isMissing) {
     return (
-      <View style={styles.missing}>
-        <MissingMedia kind={kind} />
-      </View>
+      <IconPanel
+        icon={MISSING_ICON_BY_KIND[kind]}
+        title={t('media.missing.title')}
+        message={t(`media.missing.${kind}`)}
+      />
     );
   }
   if (kind === 'photo') {
@@ -34,13 +38,10 @@ export function FullScreenMedia({ mediaItem, name }: FullScreenMediaProps): Reac
     );
   }
   return (
-    <VoicePanel icon="headphones" message={name}>
+    <IconPanel icon="headphones" message={name}>
       <VoicePlayer path={path} durationSec={durationSec} />
-    </VoicePanel>
+    </IconPanel>
   );
 }
 
-const styles = StyleSheet.create({
-  missing: { flex: 1, justifyContent: 'center', padding: SPACING.lg },
-  video: { flex: 1 },
-});
+const styles = StyleSheet.create({ video: { flex: 1 } });

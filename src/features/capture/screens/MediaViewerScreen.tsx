@@ -4,20 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { MissingProcedureView } from '../../../shared/components/MissingProcedureView';
 import { Typography } from '../../../shared/components/Typography';
+import { useMediaFile } from '../../../shared/media/useMediaFile';
 import { usePalette } from '../../../shared/theme';
 import { FullScreenMedia } from '../components/FullScreenMedia';
 import { MediaScreenFrame } from '../components/MediaScreenFrame';
-import { useMediaViewerViewModel } from '../viewmodels/useMediaViewerViewModel';
+import {
+  type MediaViewerViewModel,
+  useMediaViewerViewModel,
+} from '../viewmodels/useMediaViewerViewModel';
 
-export function MediaViewerScreen(): ReactElement {
+function MediaViewer({ viewModel }: { viewModel: MediaViewerViewModel }): ReactElement {
   const { t } = useTranslation();
   const { onMedia } = usePalette();
-  const viewModel = useMediaViewerViewModel();
-  if (!viewModel) {
-    return <MissingProcedureView />;
-  }
-
   const { stepTitle, mediaItem, index, itemCount, showItem } = viewModel;
+  const file = useMediaFile(mediaItem);
+  const isZoomable = mediaItem.kind === 'photo' && !file.isMissing;
   const name = t(`media.name.${mediaItem.kind}`, { number: index + 1 });
   const pager = (
     <View style={styles.pager}>
@@ -44,12 +45,17 @@ export function MediaViewerScreen(): ReactElement {
   return (
     <MediaScreenFrame
       title={stepTitle}
-      subtitle={mediaItem.kind === 'photo' ? t('capture.viewer.zoomHint') : name}
+      subtitle={isZoomable ? t('capture.viewer.zoomHint') : name}
       footer={itemCount > 1 && pager}
     >
-      <FullScreenMedia key={mediaItem.fileName} mediaItem={mediaItem} name={name} />
+      <FullScreenMedia key={mediaItem.fileName} mediaItem={mediaItem} file={file} name={name} />
     </MediaScreenFrame>
   );
+}
+
+export function MediaViewerScreen(): ReactElement {
+  const viewModel = useMediaViewerViewModel();
+  return viewModel ? <MediaViewer viewModel={viewModel} /> : <MissingProcedureView />;
 }
 
 const styles = StyleSheet.create({

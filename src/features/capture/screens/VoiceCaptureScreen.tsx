@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { VoicePlayer } from '../../../shared/media/playback/VoicePlayer';
 import { CaptureFrame } from '../components/CaptureFrame';
 import { CapturePermissionGate } from '../components/CapturePermissionGate';
+import { IconPanel } from '../components/IconPanel';
 import { LevelMeter } from '../components/LevelMeter';
 import { RecordButton } from '../components/RecordButton';
 import { RecordingTimer } from '../components/RecordingTimer';
-import { VoicePanel } from '../components/VoicePanel';
 import { useVoiceCaptureViewModel } from '../viewmodels/useVoiceCaptureViewModel';
 
 function VoiceCapture(): ReactElement {
@@ -21,17 +21,17 @@ function VoiceCapture(): ReactElement {
       controls={<RecordButton recording={recording} />}
     >
       {source ? (
-        <VoicePanel icon="headphones" message={t('capture.audio.reviewHint')}>
+        <IconPanel icon="headphones" message={t('capture.audio.reviewHint')}>
           <VoicePlayer path={source.path} durationSec={source.durationSec} />
-        </VoicePanel>
+        </IconPanel>
       ) : (
-        <VoicePanel
+        <IconPanel
           icon="mic"
           message={t(isCapturing ? 'capture.audio.recordingHint' : 'capture.audio.readyHint')}
         >
           <LevelMeter levels={levels} />
           <RecordingTimer recording={recording} />
-        </VoicePanel>
+        </IconPanel>
       )}
     </CaptureFrame>
   );

@@ -5,7 +5,7 @@ import { useProcedureContent } from '../../../shared/hooks/useShopState';
 import { getStepTitle } from '../../../shared/i18n/displayText';
 import { useRootNavigation, useRouteParams } from '../../../shared/routes';
 
-interface MediaViewerViewModel {
+export interface MediaViewerViewModel {
   stepTitle: string;
   mediaItem: MediaItem;
   index: number;

@@ -5,14 +5,15 @@ import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Typography } from '../../../shared/components/Typography';
 import { createStyleHook, RADIUS, SPACING, usePalette } from '../../../shared/theme';
 
-interface VoicePanelProps {
+interface IconPanelProps {
   icon: IconName;
+  title?: string;
   message: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** Fills the area that holds the image of a photo or video. */
-export function VoicePanel({ icon, message, children }: VoicePanelProps): ReactElement {
+/** Fills the media area when there is no image: for a voice note or a missing file. */
+export function IconPanel({ icon, title, message, children }: IconPanelProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -23,6 +24,11 @@ export function VoicePanel({ icon, message, children }: VoicePanelProps): ReactE
             <Icon name={icon} size={32} color={palette.headerAccent} />
           </View>
         </View>
+        {title !== undefined && (
+          <Typography variant="heading" color={palette.onHeader} isCentered>
+            {title}
+          </Typography>
+        )}
         <Typography color={palette.onHeader} isCentered>
           {message}
         </Typography>
