@@ -28,16 +28,19 @@ async function getCenter(locator: Locator) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-async function dragRow(page: Page, row: Locator, target: Locator) {
-  const handle = row.locator('..').getByTestId('drag-handle');
-  await handle.hover();
+async function dragElement(page: Page, source: Locator, target: Locator) {
+  await source.hover();
   await waitForStableLayout(page);
-  const [start, end] = [await getCenter(handle), await getCenter(target)];
+  const [start, end] = [await getCenter(source), await getCenter(target)];
   await page.mouse.down();
   await expect(page.getByTestId('drag-list').last()).toHaveCSS('overflow-y', 'hidden');
   await page.mouse.move(start.x, end.y, { steps: 30 });
   await waitForStableLayout(page);
   await page.mouse.up();
+}
+
+function dragRow(page: Page, row: Locator, target: Locator) {
+  return dragElement(page, row.locator('..').getByTestId('drag-handle'), target);
 }
 
 test('Acceptance check 2: Create a procedure', async ({ page }) => {
@@ -160,6 +163,12 @@ test.describe('dragging', () => {
 
     await openApp(page, 'sample');
     await openSampleEditor(page);
+
+    await expect(getButton(page, /^3 Print the day/)).toBeVisible();
+  });
+
+  test('a long press on a step drags it without its handle', async ({ page }) => {
+    await dragElement(page, getButton(page, /Print the day/), getButton(page, /Fill in the slip/));
 
     await expect(getButton(page, /^3 Print the day/)).toBeVisible();
   });
