@@ -49,6 +49,12 @@ describe('react-native-tcp-socket', () => {
     );
   });
 
+  test("runs its iOS methods on the socket delegates' queue", () => {
+    expect(readText('node_modules/react-native-tcp-socket/ios/TcpSockets.m')).toMatch(
+      /methodQueue \{\s+return dispatch_get_main_queue\(\);/,
+    );
+  });
+
   test('still decodes data for another encoding', () => {
     socket.setEncoding('utf8');
 
