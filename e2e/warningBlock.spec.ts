@@ -12,6 +12,7 @@ import {
 } from './support/training';
 
 const NOTE_STEP_POSITION = 'Step 2 of 5';
+const READING_LINE_HEIGHT = 27;
 
 test.use({ viewport: { width: 360, height: 640 }, hasTouch: true });
 
@@ -186,6 +187,17 @@ test.describe('a 300-character note over a 2,000-character step', () => {
       });
     }
   }
+
+  test('shows its first line on a 320×568 phone at 200% text', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openApp(page, 'sample=long&fontScale=2');
+
+    await startTraining(page, LONG_TITLE);
+
+    const note = await getBox(getWarningBlock(page).getByText(/^.{300}$/));
+    const stepPage = await getBox(page.getByTestId('step-page'));
+    expect(note.y + 2 * READING_LINE_HEIGHT).toBeLessThan(stepPage.y + stepPage.height);
+  });
 
   test('scrolls with the page', async ({ page }) => {
     await openApp(page, 'sample=long');

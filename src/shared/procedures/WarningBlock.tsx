@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import type { Step } from '../../domain/records';
+import { CappedTextView } from '../components/CappedTextView';
 import { Icon } from '../components/Icon';
 import { Typography } from '../components/Typography';
 import { createStyleHook, FONT_FAMILY, RADIUS, SPACING, TEXT_STYLES, usePalette } from '../theme';
@@ -24,7 +25,7 @@ export function WarningFrame({
   const { onWarningFill } = usePalette();
   return (
     <View testID="warning-block" style={styles.frame} {...viewProps}>
-      <View style={styles.band}>
+      <CappedTextView style={styles.band}>
         <View style={styles.heading}>
           <Icon name="alert-triangle" size={17} color={onWarningFill} />
           <Typography variant="overline" color={onWarningFill} style={styles.headingText}>
@@ -36,7 +37,7 @@ export function WarningFrame({
             {annotation}
           </Typography>
         ) : null}
-      </View>
+      </CappedTextView>
       {children}
     </View>
   );

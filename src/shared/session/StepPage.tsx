@@ -9,6 +9,7 @@ import { Typography } from '../components/Typography';
 import { useServices } from '../contexts';
 import { getStepTitle } from '../i18n/displayText';
 import { StepMedia } from '../media/StepMedia';
+import { getTitleVariant } from '../procedures/getTitleVariant';
 import { getWarningMessage } from '../procedures/getWarningMessage';
 import { WarningBlock } from '../procedures/WarningBlock';
 import { createStyleHook, SPACING, usePalette } from '../theme';
@@ -17,8 +18,6 @@ import { useAnnouncement } from './useAnnouncement';
 /** A warning block that takes more of the page's visible height than this scrolls with it. */
 const MAX_PINNED_HEIGHT_FRACTION = 0.4;
 const WARNING_CHILD_INDEX = 1;
-/** A longer title is drawn smaller, so that it cannot push the warning block out of view. */
-const MAX_LARGE_TITLE_LENGTH = 36;
 
 interface StepPageProps {
   content: ProcedureContent;
@@ -62,10 +61,7 @@ export function StepPage({ content, step, noteChange }: StepPageProps): ReactEle
         <Typography variant="overline" color={palette.tones.accent.foreground}>
           {position}
         </Typography>
-        <Typography
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'screenTitle'}
-          role="heading"
-        >
+        <Typography variant={getTitleVariant(title)} role="heading">
           {title}
         </Typography>
       </CappedTextView>

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Category, Procedure } from '../../../domain/records';
-import { countCharacters } from '../../../domain/text';
 import { GradientHeader } from '../../../shared/components/GradientHeader';
 import { Typography } from '../../../shared/components/Typography';
 import { getProcedureTitle, joinDetails } from '../../../shared/i18n/displayText';
 import { useFormatters } from '../../../shared/i18n/useFormatters';
+import { getTitleVariant } from '../../../shared/procedures/getTitleVariant';
 import { createStyleHook, MIN_TOUCH_SIZE, SPACING, usePalette } from '../../../shared/theme';
 
 const OVERSCROLL_HEIGHT = 1000;
@@ -15,15 +15,6 @@ interface ProcedureHeaderProps {
   procedure: Procedure;
   category: Category | undefined;
   children: ReactNode;
-}
-
-/** Longer titles are set smaller, so that the first step still shows below them. */
-function getTitleVariant(title: string): 'screenTitle' | 'heading' | 'barTitle' {
-  const characterCount = countCharacters(title);
-  if (characterCount <= 30) {
-    return 'screenTitle';
-  }
-  return characterCount <= 55 ? 'heading' : 'barTitle';
 }
 
 export function ProcedureHeader({

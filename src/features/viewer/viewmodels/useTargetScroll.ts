@@ -5,7 +5,7 @@ import { SPACING } from '../../../shared/theme';
 import { getScrollOffset, type VerticalRange } from './getScrollOffset';
 import type { StepTarget } from './useStepTarget';
 
-export interface TargetScroll {
+interface TargetScroll {
   scrollRef: RefObject<ScrollView | null>;
   /** The only child of the scroll view. */
   contentRef: RefObject<View | null>;
