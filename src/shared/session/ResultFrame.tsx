@@ -38,7 +38,7 @@ export function ResultFrame({
 
   return (
     <ScreenFrame footer={!areButtonsInline && guardedButtons}>
-      <ScrollBody>
+      <ScrollBody persistentScrollbar={areButtonsInline}>
         {commitFailure && (
           <>
             <Notice tone="danger" icon="alert-circle" message={errorMessage} />

@@ -9,7 +9,7 @@ export interface LicenseEntry {
   paragraphs: string[];
 }
 
-export interface LicenseSection {
+interface LicenseSection {
   key: LicenseGroup;
   data: LicenseEntry[];
 }
