@@ -49,6 +49,16 @@ test('Acceptance check 5: Search by label', async ({ page }) => {
   await expect(getCards(page)).toHaveText([/Clean the espresso machine.*hygiene/]);
 });
 
+test('New blank from the Add menu puts the cursor in the title', async ({ page }) => {
+  await openApp(page, 'sample');
+
+  await getButton(page, 'Add').click();
+  await getButton(page, 'New blank').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await expect(getField(page, 'Title')).toBeFocused();
+});
+
 test('dragging a card within its category changes the order', async ({ page }) => {
   await openApp(page, 'sample');
 

@@ -19,7 +19,7 @@ async function waitUntilIdle(page: Page) {
 
 /**
  * Clicks `target`, or types `text` into it, and returns the milliseconds until the browser has
- * painted the next frame, or the first frame that holds one more `resultText`.
+ * painted the next frame, or the first in which `resultText` has appeared or gone.
  */
 async function timeInput(target: Locator, { text = '', resultText = '' }) {
   await target.click({ trial: true });
@@ -65,10 +65,10 @@ const INTERACTIONS: Interaction[] = [
     },
   },
   {
-    name: 'A keystroke in search',
+    name: 'A keystroke in search, to its results',
     async measure(page) {
       const field = page.getByPlaceholder('Search by name or label');
-      const durationMs = await timeInput(field, { text: 'v' });
+      const durationMs = await timeInput(field, { text: 'q', resultText: FIRST_TITLE });
       await field.clear();
       return durationMs;
     },

@@ -77,7 +77,10 @@ test.each(['203.0.113.7', '172.32.0.1', 'example.com', '192.168.1.1.example.com'
 );
 
 test('parsing a formatted link returns that link', () => {
-  const links = fc.record({ procedureId: fc.uuid(), stepId: fc.option(fc.uuid(), { nil: undefined }) });
+  const links = fc.record({
+    procedureId: fc.uuid(),
+    stepId: fc.option(fc.uuid(), { nil: undefined }),
+  });
 
   fc.assert(
     fc.property(links, (link) => {

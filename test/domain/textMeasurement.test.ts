@@ -5,7 +5,9 @@ test('each line break starts a line', () => {
 });
 
 test('a word that does not fit the rest of a line moves to the next', () => {
-  expect(estimateLineCount('counter counter counter', estimateTextWidthEm('counter count'))).toBe(3);
+  expect(estimateLineCount('counter counter counter', estimateTextWidthEm('counter count'))).toBe(
+    3,
+  );
 });
 
 test('text without spaces breaks between its characters', () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { BackHandler } from 'react-native';
 import { AUTOSAVE_DEBOUNCE_MS } from '../../../src/features/editor/services/Autosave';
+import { setAppState } from '../../support/appState';
 import {
   flushCommits,
   openNewProcedure,
@@ -28,8 +29,7 @@ async function pressAndroidBack() {
 }
 
 async function moveToBackground() {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([, listener]) => listener('background')));
+  await setAppState('background');
   await flushCommits();
 }
 

@@ -4,8 +4,18 @@ import { createPrintJob } from '../../../src/features/print/services/createPrint
 const MARKUP = '<b>Tom & "Jerry"</b>';
 
 function createJob(text: string) {
-  const label = { url: 'procapp://p/0', procedureTitle: text, stepTitle: text, note: text, footer: text };
-  return createPrintJob([layOutLabel(label, 50)], { title: text, language: 'vi', paperName: 'letter' });
+  const label = {
+    url: 'procapp://p/0',
+    procedureTitle: text,
+    stepTitle: text,
+    note: text,
+    footer: text,
+  };
+  return createPrintJob([layOutLabel(label, 50)], {
+    title: text,
+    language: 'vi',
+    paperName: 'letter',
+  });
 }
 
 test('no text of the user becomes markup', async () => {

@@ -31,6 +31,7 @@ export function CategoryMenuSheet({
         {
           icon: 'plus',
           label: t('library.category.newProcedure'),
+          waitsForClose: true,
           onPress: () => actions.createProcedure(category.id),
         },
         {

@@ -24,6 +24,7 @@ function AddMenuSheet({ actions, showSheet, onClose }: SheetProps): ReactElement
           icon: 'file-plus',
           label: t('library.add.blank'),
           description: t('library.add.blankHint'),
+          waitsForClose: true,
           onPress: () => actions.createProcedure(),
         },
         {
