@@ -113,6 +113,18 @@ test('on a small phone the quiz offer comes after the last note to remember', as
   expect(quizOffer.y).toBeGreaterThanOrEqual(lastNote.y + lastNote.height);
 });
 
+test('on a small phone an arrow leads from the notes to the quiz offer', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, 'sample');
+  await startTraining(page, REGISTER_TITLE);
+  await finishTraining(page, REGISTER_STEP_COUNT);
+
+  await getButton(page, 'Scroll down').click();
+
+  await expect(getButton(page, 'Not now')).toBeInViewport();
+  await expect(getButton(page, 'Scroll down')).toBeHidden();
+});
+
 test.describe('paging', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, 'sample');

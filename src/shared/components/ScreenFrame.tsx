@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,7 +49,7 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
 export function ScrollBody({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps): ReactElement {
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
