@@ -1,5 +1,6 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { createStyleHook, SPACING, type ToneName, usePalette } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -23,16 +24,17 @@ export function ListRow({
   subtitle,
   icon,
   tone,
-  leading = icon && <IconTile icon={icon} tone={tone} />,
+  leading,
   onPress,
   trailing = onPress && <Icon name="chevron-right" />,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && !isTextLarge && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <Typography
           variant="cardTitle"
