@@ -15,6 +15,8 @@ import { LibraryCard } from './LibraryCard';
 
 /** The rendered rows span this many screen heights. */
 const WINDOW_SIZE = 5;
+/** Each keystroke can replace every rendered row, so a search renders fewer. */
+const SEARCH_WINDOW_SIZE = 2;
 
 interface LibraryListProps {
   /** Starts with a header. */
@@ -101,7 +103,7 @@ function LibraryListContent({
         </>
       }
       ListFooterComponent={footer}
-      windowSize={WINDOW_SIZE}
+      windowSize={isSearching ? SEARCH_WINDOW_SIZE : WINDOW_SIZE}
       contentContainerStyle={styles.content}
       onScrollBeginDrag={Keyboard.dismiss}
       onDragBegin={() => setIsDragging(true)}
