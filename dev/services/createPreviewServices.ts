@@ -44,6 +44,6 @@ export function createPreviewServices(
     ...createPreviewMediaServices(fileStore, options),
     ...createPreviewLabelServices(options),
     ...createPreviewBackupServices(fileStore, options),
-    ...createPreviewTransferServices(fileStore, options),
+    ...createPreviewTransferServices(options),
   };
 }

@@ -2,7 +2,6 @@ import type { TransferServices } from '../../src/platform/TransferServices';
 import type { SocketLink } from '../../test/fakes/FakeSocket';
 import type { PreviewOptions } from '../previewOptions';
 import { BroadcastSockets } from './BroadcastSockets';
-import type { BrowserFileStore } from './BrowserFileStore';
 import { webCipher } from './webCipher';
 
 const UNTHROTTLED_BYTES = 300_000;
@@ -29,10 +28,7 @@ function generateBytes(byteCount: number): Uint8Array {
   return crypto.getRandomValues(new Uint8Array(byteCount));
 }
 
-export function createPreviewTransferServices(
-  _fileStore: BrowserFileStore,
-  options: PreviewOptions,
-): TransferServices {
+export function createPreviewTransferServices(options: PreviewOptions): TransferServices {
   // The address only names a BroadcastChannel, and differs between tabs.
   const ipAddress = `192.168.${generateBytes(2).join('.')}`;
   const isWifiSlow = options.parameters.get('wifi') === 'slow';

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { TransferServices } from '../../src/platform/TransferServices';
 import type { Wifi } from '../../src/platform/Wifi';
-import type { FakeFileStore } from './FakeFileStore';
 import { FakeNetwork } from './FakeNetwork';
 import { LOOPBACK_ADDRESS } from './loopbackSockets';
 import { nodeCipher } from './nodeCipher';
@@ -19,7 +18,7 @@ interface FakeTransferServices extends TransferServices {
   wifi: FakeWifi;
 }
 
-export function createFakeTransferServices(_fileStore?: FakeFileStore): FakeTransferServices {
+export function createFakeTransferServices(): FakeTransferServices {
   return {
     sockets: new FakeNetwork(),
     wifi: new FakeWifi(),

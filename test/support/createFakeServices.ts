@@ -18,6 +18,6 @@ export function createFakeServices(fileStore = new FakeFileStore()) {
     ...createFakeMediaServices(fileStore),
     ...createFakeLabelServices(),
     ...createFakeBackupServices(fileStore),
-    ...createFakeTransferServices(fileStore),
+    ...createFakeTransferServices(),
   };
 }
